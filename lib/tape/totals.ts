@@ -57,6 +57,12 @@ export function getLineAmount(line: Pick<TapeLine, "expression" | "result">): Am
   return { value: line.result, minFractionDigits: getMinFractionDigits(line.expression) };
 }
 
+/** Returns a line's result as it counts toward a total. */
+export function getCountedAmount(line: SummedLine, roundsToCents: boolean): Amount {
+  if (!roundsToCents) return getLineAmount(line);
+  return { value: serializeDecimal(getCountedValue(line.result, true)), minFractionDigits: 2 };
+}
+
 function accumulateLines(
   totals: TapeTotals,
   lines: readonly SummedLine[],
@@ -91,6 +97,19 @@ export function updateTotals(
       ? EMPTY_TOTALS
       : accumulateLines(totals, splice.removed, -1, roundsToCents);
   return accumulateLines(remaining, splice.inserted, 1, roundsToCents);
+}
+
+export function mergeTotals(parts: readonly TapeTotals[]): TapeTotals {
+  return parts.reduce(
+    (merged, part) => ({
+      itemCount: merged.itemCount + part.itemCount,
+      excludedCount: merged.excludedCount + part.excludedCount,
+      priceCount: merged.priceCount + part.priceCount,
+      positiveSum: merged.positiveSum.plus(part.positiveSum),
+      negativeSum: merged.negativeSum.plus(part.negativeSum),
+    }),
+    EMPTY_TOTALS,
+  );
 }
 
 /** Returns the exact sum of the included results. */

@@ -51,3 +51,9 @@ export interface ItemSplice {
   removed: readonly TapeItem[];
   inserted: readonly TapeItem[];
 }
+
+export interface NoteUsage {
+  note: string;
+  useCount: number;
+  lastUsedAt: string;
+}
