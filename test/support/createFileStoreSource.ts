@@ -11,7 +11,10 @@ function openFileConnection(databasePath: string): Connection {
     async execute(source, parameters = []) {
       const statement = database.prepare(source);
       if (statement.columns().length > 0) return statement.raw().all(parameters) as SqlValue[][];
-      statement.run(parameters);
+      // Only `exec` finalizes a BEGIN or COMMIT that found the file locked. Left pending, it would
+      // block every later COMMIT.
+      if (parameters.length === 0) database.exec(source);
+      else statement.run(parameters);
       return [];
     },
     isInTransaction: async () => database.inTransaction,
