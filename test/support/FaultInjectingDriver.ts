@@ -25,11 +25,10 @@ export function listFaults(statementCount: number): Fault[] {
 export class FaultInjectingDriver implements Driver {
   /** The statements since the last call of `setFault`. */
   statements: string[] = [];
-  /** The `max_page_count` of new connections. SQLite raises it to the current page count. */
-  maxPageCount: number | null = null;
   openConnectionCount = 0;
 
   private fault: Fault | null = null;
+  private isDiskFull = false;
   private readonly fileDriver: Driver;
 
   constructor(databasePath: string) {
@@ -41,12 +40,14 @@ export class FaultInjectingDriver implements Driver {
     this.statements = [];
   }
 
+  /** Simulates a full disk: from now on, the file cannot grow. */
+  preventGrowth(): void {
+    this.isDiskFull = true;
+  }
+
   async openConnection(): Promise<Connection> {
     const connection = await this.fileDriver.openConnection();
     this.openConnectionCount += 1;
-    if (this.maxPageCount !== null) {
-      await connection.execute(`PRAGMA max_page_count = ${this.maxPageCount}`);
-    }
     return {
       ...connection,
       execute: (statement, parameters) => this.execute(connection, statement, parameters),
@@ -66,6 +67,8 @@ export class FaultInjectingDriver implements Driver {
     statement: string,
     parameters?: SqlValue[],
   ): Promise<SqlValue[][]> {
+    // SQLite raises a smaller limit to the current page count.
+    if (this.isDiskFull) await connection.execute("PRAGMA max_page_count = 1");
     const { fault } = this;
     const statementIndex = this.statements.push(statement) - 1;
     if (statementIndex === fault?.statementIndex) {

@@ -94,9 +94,7 @@ it("detects damage to any page at open", async () => {
 describe("a full disk", () => {
   const largeChange = buildTapeChange(buildSavedSession("large"), buildItems("large", 200));
 
-  beforeEach(() => {
-    driver.maxPageCount = 1;
-  });
+  beforeEach(() => driver.preventGrowth());
 
   it("still opens an existing database", async () => {
     expect((await loadLaunchData()).activeTape).toEqual(activeTape);
