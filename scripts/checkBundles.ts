@@ -7,7 +7,7 @@ import path from "node:path";
 type Platform = "ios" | "android";
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string }> };
 type AssetMap = Record<string, { files: string[] }>;
-type SourceMap = { sources: string[] };
+type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
 
 const PROJECT_ROOT = path.resolve(__dirname, "..");
 const JAVASCRIPT_DIRECTORY = path.join(PROJECT_ROOT, "build/javascript");
@@ -45,8 +45,10 @@ function assertNoDevelopmentPaths(label: string, relativePaths: string[]): void 
 }
 
 function checkSources(platform: Platform): void {
-  const { sources } = readJson<SourceMap>(`${getBundlePath(JAVASCRIPT_DIRECTORY, platform)}.map`);
-  const sourcePaths = sources.map((source) => source.replaceAll("\\", "/").replace(/^\//, ""));
+  const sourceMapPath = `${getBundlePath(JAVASCRIPT_DIRECTORY, platform)}.map`;
+  const sourcePaths = readJson<IndexSourceMap>(sourceMapPath)
+    .sections.flatMap((section) => section.map.sources)
+    .map((source) => source.replaceAll("\\", "/").replace(/^\//, ""));
   // Without this assertion, a change in the path format would make the next one pass vacuously.
   assert.ok(
     sourcePaths.some((sourcePath) => sourcePath.startsWith("app/")),
