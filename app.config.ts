@@ -4,11 +4,15 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { LANGUAGES } from "./lib/settings/languages";
+import { getPalette } from "./lib/theme/palette";
 import { version } from "./package.json";
 
 const APPLICATION_ID = "app.tallyroll";
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
+
+const lightPalette = getPalette("light", "orange");
+const darkPalette = getPalette("dark", "orange");
 
 const config: ExpoConfig = {
   name: "Tallyroll",
@@ -17,6 +21,7 @@ const config: ExpoConfig = {
   version,
   orientation: "default",
   userInterfaceStyle: "automatic",
+  primaryColor: lightPalette.accent,
   icon: "./assets/icons/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -59,7 +64,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/icons/android-foreground.png",
       monochromeImage: "./assets/icons/android-monochrome.png",
-      backgroundColor: "#FF6B00",
+      backgroundColor: lightPalette.accent,
     },
     allowBackup: false,
     // Added by Expo's project template, expo-file-system and expo-haptics.
@@ -86,8 +91,8 @@ const config: ExpoConfig = {
         image: "./assets/icons/splash-light.png",
         // Fits the artwork inside the 192 dp circle to which Android clips it.
         imageWidth: 192,
-        backgroundColor: "#F5F5F4",
-        dark: { image: "./assets/icons/splash-dark.png", backgroundColor: "#000000" },
+        backgroundColor: lightPalette.canvas,
+        dark: { image: "./assets/icons/splash-dark.png", backgroundColor: darkPalette.canvas },
       },
     ],
     "./plugins/withDebugInternetPermission.ts",
