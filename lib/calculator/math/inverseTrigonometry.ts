@@ -10,13 +10,17 @@ import {
   DOUBLE_DIGITS,
   getAbsoluteValue,
   getFunctionDigits,
+  getNonzeroFunctionDigits,
   isNegative,
   LongDecimal,
   ONE,
   type Value,
 } from "./value";
 
-const DEGREES_PER_RADIAN = createValue(LongDecimal.div(180, PI.numerator).toSD(21), DOUBLE_DIGITS);
+const DEGREES_PER_RADIAN = createValue(
+  LongDecimal.div(180, PI.numerator).toSignificantDigits(21),
+  DOUBLE_DIGITS,
+);
 /** Beyond this magnitude, asin and acos amplify the rounding of their operand to a double. */
 const NEAR_ONE_MAGNITUDE = 0.75;
 
@@ -35,7 +39,7 @@ export function computeArccosine(cosine: Value, angleUnit: AngleUnit): Value {
     Math.abs(double) > NEAR_ONE_MAGNITUDE
       ? Math.atan2(computeComplement(cosine), double)
       : Math.acos(double);
-  return convertFromRadians(createValue(radians, getFunctionDigits(cosine)), angleUnit);
+  return convertFromRadians(createValue(radians, getNonzeroFunctionDigits(cosine)), angleUnit);
 }
 
 export function computeArctangent(tangent: Value, angleUnit: AngleUnit): Value {

@@ -9,6 +9,7 @@ import {
   DOUBLE_DIGITS,
   EXACT,
   getFunctionDigits,
+  getNonzeroFunctionDigits,
   isNegative,
   isZero,
   MIN_DOUBLE_EXPONENT,
@@ -57,7 +58,7 @@ export function computeSquareRoot(radicand: Value): Value {
 
 /** `base` is positive and `exponent` is between -1 and 1. */
 function computeFractionalPower(base: Value, exponent: Value): Value {
-  const reliableDigits = Math.min(getFunctionDigits(base), exponent.reliableDigits);
+  const reliableDigits = Math.min(base.reliableDigits, getNonzeroFunctionDigits(exponent));
   const decimalBase = convertToDecimal(base);
 
   if (decimalBase.e < MIN_DOUBLE_EXPONENT) {

@@ -5,9 +5,11 @@ import { divideValues, multiplyValues, subtractValues } from "./arithmetic";
 import { HALF_PI } from "./constants";
 import {
   convertToDecimal,
+  createFraction,
   createValue,
   DOUBLE_DIGITS,
   EXACT,
+  ExactDecimal,
   getExponent,
   getFunctionDigits,
   ONE,
@@ -53,12 +55,13 @@ export function reduceAngle(angle: Value, angleUnit: AngleUnit): ReducedAngle {
 }
 
 function countRightAngles(angle: Value, angleUnit: AngleUnit): Value {
-  const exactAngle = setReliableDigits(angle, EXACT);
-  if (angleUnit === "deg") return divideValues(exactAngle, RIGHT_ANGLE_DEGREES);
+  if (angleUnit === "deg")
+    return divideValues(setReliableDigits(angle, EXACT), RIGHT_ANGLE_DEGREES);
   // The integer part uses up digits, and so can the cancellation against a long numerator.
   const digitCount =
     Math.max(getExponent(angle), 0) + angle.numerator.precision() + REDUCTION_GUARD_DIGITS;
-  return multiplyValues(exactAngle, createValue(TWO_OVER_PI.toSD(digitCount), EXACT));
+  const numerator = TWO_OVER_PI.toSignificantDigits(digitCount).times(angle.numerator);
+  return createFraction(new ExactDecimal(numerator), angle.denominator, EXACT);
 }
 
 function isDegreeMultiple(angle: Value, multiple: Decimal): boolean {

@@ -7,6 +7,7 @@ import {
   convertToDouble,
   createValue,
   getAbsoluteValue,
+  getNonzeroFunctionDigits,
   isNegative,
   isZero,
   negateValue,
@@ -39,6 +40,6 @@ function computeQuadrantSine(quadrant: number, offset: Value): Value {
   const sine =
     quadrant % 2 === 0
       ? applyLinearNearZero(Math.sin, offset)
-      : createValue(Math.cos(convertToDouble(offset)), offset.reliableDigits);
+      : createValue(Math.cos(convertToDouble(offset)), getNonzeroFunctionDigits(offset));
   return quadrant < 2 ? sine : negateValue(sine);
 }

@@ -18,16 +18,18 @@ export const EXACT = Infinity;
 export const DOUBLE_DIGITS = 15;
 /** The significant digits of a stored result. */
 export const RESULT_DIGITS = 28;
+/** The reliable digits of a power or a fraction that is too long to keep exactly. */
+export const APPROXIMATE_DIGITS = 50;
 export const MAX_EXPONENT = 308;
 /** A smaller intermediate value is 0, which keeps exponents within the range of decimal.js. */
-export const MIN_INTERMEDIATE_EXPONENT = -1e9;
+const MIN_INTERMEDIATE_EXPONENT = -1e9;
 /** A value with a smaller exponent may be subnormal or 0 as a double. */
 export const MIN_DOUBLE_EXPONENT = -300;
 
 /** Numerators and denominators. 700 digits span the range from 1e308 to 1e-308. */
 export const ExactDecimal = Decimal.clone({ precision: 700 });
 // Quotients are truncated, so that rounding one to fewer digits is not a double rounding.
-export const LongDecimal = Decimal.clone({ precision: 70, rounding: Decimal.ROUND_DOWN });
+export const LongDecimal = Decimal.clone({ precision: 63, rounding: Decimal.ROUND_DOWN });
 const ShortDecimal = Decimal.clone({ precision: RESULT_DIGITS + 1, rounding: Decimal.ROUND_DOWN });
 
 /** Compared by identity, to skip the work that a denominator of 1 does not need. */
@@ -56,7 +58,23 @@ export function createFraction(
   if (maxExponent >= MAX_EXPONENT && exceedsMaxMagnitude(value)) {
     throw new EvaluationError("overflow");
   }
-  return value;
+  return isTooLong(value) ? approximateValue(value) : value;
+}
+
+/** An exact fraction that fills `ExactDecimal` has been rounded; an inexact one needs no more. */
+function isTooLong({ numerator, denominator, reliableDigits }: Value): boolean {
+  const digitLimit = reliableDigits === EXACT ? ExactDecimal.precision : 2 * LongDecimal.precision;
+  if (numerator.precision() >= digitLimit) return true;
+  return denominator !== UNIT_DENOMINATOR && denominator.precision() >= digitLimit;
+}
+
+function approximateValue({ numerator, denominator, reliableDigits }: Value): Value {
+  const { precision } = LongDecimal;
+  const quotient = LongDecimal.div(
+    numerator.toSignificantDigits(precision),
+    denominator.toSignificantDigits(precision),
+  );
+  return createValue(quotient, Math.min(reliableDigits, APPROXIMATE_DIGITS));
 }
 
 function exceedsMaxMagnitude(value: Value): boolean {
@@ -100,7 +118,16 @@ export function getFunctionDigits(operand: Value): number {
   return Math.min(operand.reliableDigits, DOUBLE_DIGITS);
 }
 
-/** Returns the quotient with more than `digitCount` digits, for a `digitCount` below 70. */
+/**
+ * Like `getFunctionDigits`, for a function that is not 0 at 0, such as cos. Its result depends on
+ * the operand's absolute error, so the leading zeros of a small operand count as reliable.
+ */
+export function getNonzeroFunctionDigits(operand: Value): number {
+  if (operand.reliableDigits >= DOUBLE_DIGITS || isZero(operand)) return DOUBLE_DIGITS;
+  return Math.min(operand.reliableDigits - Math.min(getExponent(operand), 0), DOUBLE_DIGITS);
+}
+
+/** Returns the quotient with more than `digitCount` digits, for a `digitCount` below 63. */
 export function convertToDecimal(value: Value, digitCount: number = RESULT_DIGITS): Decimal {
   if (value.denominator === UNIT_DENOMINATOR) return value.numerator;
   const QuotientDecimal = digitCount < ShortDecimal.precision ? ShortDecimal : LongDecimal;
