@@ -39,6 +39,7 @@ function buildCursorFilter(after: ArchiveQuery["after"]): SQL | undefined {
   return sql`(${sessions.updatedAt}, ${sessions.id}) < (${after.updatedAt}, ${after.id})`;
 }
 
+/** Maps the rows itself, because Drizzle's row mapper takes longer than the query. */
 async function selectLinesBySession(
   database: Database,
   sessionIds: string[],
@@ -51,9 +52,12 @@ async function selectLinesBySession(
       excluded: items.excluded,
     })
     .from(items)
-    .where(inArray(items.sessionId, sessionIds));
+    .where(inArray(items.sessionId, sessionIds))
+    .values();
   const linesBySession = new Map<string, SummedLine[]>(sessionIds.map((id) => [id, []]));
-  for (const row of rows) linesBySession.get(row.sessionId)?.push(row);
+  for (const [sessionId, expression, result, excluded] of rows) {
+    linesBySession.get(sessionId)?.push({ expression, result, excluded: excluded === 1 });
+  }
   return linesBySession;
 }
 

@@ -20,8 +20,9 @@ function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
   return batches;
 }
 
-export function selectItems(database: Database, sessionId: string): Promise<TapeItem[]> {
-  return database
+/** Maps the rows itself, because Drizzle's row mapper takes longer than the query. */
+export async function selectItems(database: Database, sessionId: string): Promise<TapeItem[]> {
+  const rows = await database
     .select({
       id: items.id,
       expression: items.expression,
@@ -34,7 +35,16 @@ export function selectItems(database: Database, sessionId: string): Promise<Tape
     .from(items)
     .where(eq(items.sessionId, sessionId))
     .orderBy(items.position)
-    .all();
+    .values();
+  return rows.map(([id, expression, result, note, excluded, angleUnit, createdAt]) => ({
+    id,
+    expression,
+    result,
+    note,
+    excluded: excluded === 1,
+    angleUnit,
+    createdAt,
+  }));
 }
 
 export function selectNoteUsage(database: Database): Promise<NoteUsage[]> {
