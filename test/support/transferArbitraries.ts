@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { evaluateExpression } from "@/lib/calculator/evaluateExpression";
 import { FUNCTION_NAMES } from "@/lib/calculator/tokenize";

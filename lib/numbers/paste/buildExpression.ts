@@ -83,7 +83,9 @@ function findMisleadingNotation(symbols: readonly Lexeme[], text: string): Paste
   const isParenthesized =
     symbols.length === 3 && first?.text === "(" && second?.type === "number" && third?.text === ")";
   const hasTrailingMinus = symbols.length === 2 && first?.type === "number" && isMinus(second);
-  if (isParenthesized || hasTrailingMinus) return createFailure("accountingNegative", text);
+  const hasExponent = /e/i.test(second?.text ?? "");
+  if ((isParenthesized && !hasExponent) || hasTrailingMinus)
+    return createFailure("accountingNegative", text);
   return /^0x\d+$/i.test(text) ? createFailure("invalidNumber", text) : null;
 }
 

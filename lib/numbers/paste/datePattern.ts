@@ -24,10 +24,10 @@ const DATE_FORMS = [
 /** A date without a year or a day is told from a calculation by a leading zero: "03/15". */
 const PARTIAL_DATE_FORMS = [`0[1-9][-/](?:${YEAR}|${DAY})`, `(?:${YEAR}|${DAY})[-/]0[1-9]`];
 const TIME =
-  "(?:(?:T|,? )\\d\\d?:\\d\\d(?::\\d\\d(?:\\.\\d{1,9})?)?(?: ?[ap]m\\b|Z|[+-]\\d\\d:\\d\\d)?)?";
+  "(?:(?:T|,? )\\d\\d?:\\d\\d(?::\\d\\d(?:\\.\\d{1,9})?)?(?: ?[ap]m\\b|Z|[+-]\\d\\d:?\\d\\d)?)?";
 
 /** Matches a date, with its time of day if one follows, that is not part of a longer calculation. */
 export const DATE_PATTERN = new RegExp(
-  `(?<!\\d[-/])(?:${[...DATE_FORMS, ...PARTIAL_DATE_FORMS].join("|")})${TIME}(?![-/.,]?\\d)`,
+  `(?<!\\d[-+*/])(?:${[...DATE_FORMS, ...PARTIAL_DATE_FORMS].join("|")})${TIME}(?![-/.,]?\\d)`,
   "iy",
 );

@@ -6,15 +6,20 @@ const HEADER_SEARCH_LINE_COUNT = 10;
 const DIGIT_PATTERN = /\p{Nd}/u;
 const QUOTED_TEXT_PATTERN = /"[^"]*"/g;
 /** A comma that cannot be part of a number: beside a non-digit, a price or a date. */
-const DELIMITING_COMMA_PATTERN = /[^\d\s],|,[^-–\d]|,-\d|\.\d\d?,\d|,\d\d?\.\d|\d[-/]\d\d?[-/]\d+,/;
+const DELIMITING_COMMA_PATTERN =
+  /[^\d\s],|,[^-–\d]|,-\d|\d\.\d\d?,\d|,\d\d?\.\d|\d[-/]\d\d?[-/]\d+,/;
 
 function isCommaHeader(text: string): boolean {
-  return !DIGIT_PATTERN.test(text) && text.includes(",") && text.split(",").some(getColumnRole);
+  return (
+    !DIGIT_PATTERN.test(text) &&
+    /^[^\t;|]*$/.test(text) &&
+    text.includes(",") &&
+    text.split(",").some(getColumnRole)
+  );
 }
 
 /** Prose such as "bread, rye 2,50" has commas too, but puts a space after those outside numbers. */
-function isCommaSeparated(texts: readonly string[], dataTexts: readonly string[]): boolean {
-  if (texts.slice(0, HEADER_SEARCH_LINE_COUNT).some(isCommaHeader)) return true;
+function isCommaSeparated(dataTexts: readonly string[]): boolean {
   const unquotedTexts = dataTexts.map((text) => text.replace(QUOTED_TEXT_PATTERN, '""'));
   const isProse =
     unquotedTexts.some((text) => text.includes(", ")) &&
@@ -23,9 +28,10 @@ function isCommaSeparated(texts: readonly string[], dataTexts: readonly string[]
   return !isProse && 2 * delimitedCount > dataTexts.length;
 }
 
-/** Returns the delimiter that most lines with digits have, or null for free text. */
+/** Returns the delimiter of the header or of most lines with digits, or null for free text. */
 export function detectDelimiter(lines: readonly SourceLine[]): Delimiter | null {
   const texts = lines.slice(0, SAMPLE_LINE_COUNT).map(({ text }) => text.slice(0, MAX_LINE_LENGTH));
+  if (texts.slice(0, HEADER_SEARCH_LINE_COUNT).some(isCommaHeader)) return ",";
   const dataTexts = texts.filter((text) => DIGIT_PATTERN.test(text));
   const countLines = (delimiter: Delimiter): number =>
     dataTexts.filter((text) => text.replace(QUOTED_TEXT_PATTERN, "").includes(delimiter)).length;
@@ -34,6 +40,6 @@ export function detectDelimiter(lines: readonly SourceLine[]): Delimiter | null 
     (candidate) => 2 * countLines(candidate) > dataTexts.length,
   );
   if (delimiter) return delimiter;
-  if (isCommaSeparated(texts, dataTexts)) return ",";
+  if (isCommaSeparated(dataTexts)) return ",";
   return texts.some((text) => text.includes("\t")) ? "\t" : null;
 }

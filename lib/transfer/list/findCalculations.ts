@@ -71,8 +71,9 @@ function scanCalculation(lexemes: readonly Lexeme[], start: number): { end: numb
     } else if (type === "closeParenthesis" && depth > 0) {
       depth--;
     } else if (type === "currency") {
-      // In "eggs 12 $3.49" the sign belongs to the next number.
-      if (followsSpace && lexemes[index + 1]?.type === "number") break;
+      // In "eggs 12 $3.49" the sign belongs to the next number; "3€50" stays whole, to be refused.
+      expectsOperand = lexemes[index + 1]?.type === "number";
+      if (expectsOperand && followsSpace) break;
     } else if (type !== "postfix" && type !== "superscript") {
       break;
     }

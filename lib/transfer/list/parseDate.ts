@@ -6,7 +6,7 @@ export type DateOrder = "dayFirst" | "monthFirst" | null;
 
 const MONTH_ABBREVIATIONS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const TIME_PATTERN =
-  /(?:t|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.(\d+))?)?(?: ?([ap])m|(z)|([-+])(\d\d):(\d\d))?$/;
+  /(?:t|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.(\d+))?)?(?: ?([ap])m|(z)|([-+])(\d\d):?(\d\d))?$/;
 const NUMERIC_DATE_PATTERN = /^(\d{1,4}) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d{1,4}) ?[.日일]?$/;
 const NAMED_DATE_PATTERN = /^(?:(\d\d?)\.?[- ][a-z]+\.?|[a-z]+\.? (\d\d?)),?[- ](\d\d|\d{4})$/;
 /** A date without a time is set to noon, so that a change of time zone keeps its day. */

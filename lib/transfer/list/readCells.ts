@@ -90,16 +90,19 @@ function readLabeledAmount(
   const [result] = results;
   const [price] = prices;
   const [quantity] = findCells("quantity");
-  if (!price)
-    return result
-      ? { ok: true, calculation: result.lexemes }
-      : createFailure("noAmount", record.text);
+  const amountCell = result ?? price;
+  if (!amountCell || !hasNumber(amountCell.lexemes)) return createFailure("noAmount", record.text);
+  if (amountCell.kind === "text") return createFailure("unreadable", amountCell.text);
+  if (!price) return { ok: true, calculation: amountCell.lexemes };
+  // Beside "Price" alone, a column named "Amount" may be the quantity.
+  if (!quantity && result?.role === "amount" && result.text !== price.text) {
+    return createSeveralAmounts([result, price]);
+  }
   return {
     ok: true,
     calculation: quantity ? multiplyCells(quantity, price) : price.lexemes,
     statedResult: result?.lexemes,
-    // Beside "Price" alone, a column named "Amount" may be the quantity.
-    prefersStatedResult: quantity !== undefined || result?.role === "total",
+    prefersStatedResult: true,
   };
 }
 

@@ -1,4 +1,5 @@
 import { createFailure } from "@/lib/numbers/paste/createFailure";
+import { joinLexemes } from "@/lib/numbers/paste/scanText";
 import type { PastedListOptions } from "@/lib/transfer/types";
 
 import { type Columns, hasAmountCell, readCells } from "./readCells";
@@ -11,10 +12,11 @@ import {
   MAX_LINE_LENGTH,
   type SourceRecord,
 } from "./types";
-import { findTotalLabel, getColumnRole } from "./vocabulary";
+import { findTotalLabel, getColumnRole, isPeriodWord } from "./vocabulary";
 
 const DIGIT_PATTERN = /\p{Nd}/u;
-const RULE_PATTERN = /^[-=_*~─━═—–|:+\s]{3,}$/;
+/** A horizontal rule, or the fence around a Markdown code block. */
+const RULE_PATTERN = /^(?:[-=_*~─━═—–|:+\s]{3,}|```[a-z]*)$/;
 const SECTION_HEADING_PATTERN = /^#+ |[:：]$/;
 const MAX_TITLE_ROW_COUNT = 5;
 /** A title such as "Trip 2027" names a year at most this far from the current one. */
@@ -60,13 +62,16 @@ function hasNoAmount({ amount }: EntryDraft): boolean {
   return !amount.ok && amount.errorCode === "noAmount";
 }
 
-/** Whether the first line of a list is its title: it has no amount, or only a recent year. */
+/** Whether the first line of a list is its title: it has no amount, or numbers a year, week or day. */
 function isTitle(draft: EntryDraft, record: SourceRecord, now: string): boolean {
   if (hasNoAmount(draft)) return true;
   if (!draft.amount.ok || draft.note === "" || countFilledCells(record) > 1) return false;
-  const [year, ...rest] = draft.amount.calculation;
-  const yearDistance = Math.abs(Number(year?.text) - new Date(now).getFullYear());
-  return rest.length === 0 && year?.text.length === 4 && yearDistance <= MAX_TITLE_YEAR_DISTANCE;
+  const numberText = joinLexemes(draft.amount.calculation);
+  const yearDistance = Math.abs(Number(numberText) - new Date(now).getFullYear());
+  return (
+    /^\d+$/.test(numberText) &&
+    (yearDistance <= MAX_TITLE_YEAR_DISTANCE || isPeriodWord(draft.note))
+  );
 }
 
 /** Finds the structure of each record, leaving its numbers and its date unread. */

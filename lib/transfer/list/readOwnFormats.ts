@@ -1,18 +1,16 @@
 import { ANGLE_UNITS, type AngleUnit } from "@/lib/calculator/types";
+import { createFailure } from "@/lib/numbers/paste/createFailure";
 import { EXCLUDED_PREFIX, NOTE_SEPARATOR, RECEIPT_RULE } from "@/lib/transfer/receiptSyntax";
 import { removeTextGuard } from "@/lib/transfer/textGuard";
 
 import { scanListText } from "./scanListText";
 import type { Draft, EntryDraft, SourceRecord, TableDraft } from "./types";
 
-const EXCLUSION_FLAGS = new Map([
-  ["", false],
-  ["0", false],
-  ["false", false],
-  ["1", true],
-  ["true", true],
-  ["x", true],
-]);
+/** The flags 0 and 1, also as a spreadsheet reformats them or a user retypes them. */
+const INCLUDED_FLAG_PATTERN = /^(?:0(?:[.,]0+)?|false|)$/i;
+const EXCLUDED_FLAG_PATTERN = /^(?:1(?:[.,]0+)?|true|x)$/i;
+/** The columns from the expression to the angle unit. */
+const REQUIRED_COLUMN_COUNT = 4;
 const ANGLE_UNIT_TAG_PATTERN = / \[(DEG|RAD)\]/;
 
 function parseAngleUnit(text: string | undefined): AngleUnit | undefined {
@@ -21,14 +19,23 @@ function parseAngleUnit(text: string | undefined): AngleUnit | undefined {
 
 /**
  * Reads a row of `formatTable`. Cells are located from the angle unit, so that trimming an empty
- * first cell or adding columns at the right changes nothing.
+ * first cell or adding columns at the right changes nothing. A row whose columns were
+ * rearranged is refused, because reading it as an ordinary row would lose its exclusion.
  */
-export function readTableRow(cells: readonly string[]): TableDraft | null {
+export function readTableRow(cells: readonly string[]): TableDraft | EntryDraft | null {
   const unitIndex = parseAngleUnit(cells[4]) ? 4 : 3;
   const angleUnit = parseAngleUnit(cells[unitIndex]);
-  const excluded = EXCLUSION_FLAGS.get(cells[unitIndex - 1]?.toLowerCase() ?? "");
+  const flag = cells[unitIndex - 1] ?? "";
+  const excluded = EXCLUDED_FLAG_PATTERN.test(flag);
   const expression = cells[unitIndex - 3];
-  if (!angleUnit || excluded === undefined || !expression) return null;
+  if (!angleUnit || !expression || !(excluded || INCLUDED_FLAG_PATTERN.test(flag))) {
+    const isRearranged =
+      cells.length > REQUIRED_COLUMN_COUNT &&
+      cells.some((cell) => cell === "DEG" || cell === "RAD");
+    return isRearranged
+      ? { kind: "entry", note: "", amount: createFailure("unreadable", cells.join(" ")) }
+      : null;
+  }
   return {
     kind: "table",
     note: removeTextGuard(cells[unitIndex - 4] ?? ""),

@@ -10,11 +10,10 @@ import type { EntryDraft } from "./types";
 
 const BULLET_PATTERN =
   /^(?:[•◦▪‣●○・☐☑✓✔]\s*|[*·>]\s+|[-–—](?=\s*[^-\s\d.,($€£¥₹])\s*)?(?:\[[ xX]?\]\s*)?/;
-const ORDINAL_PATTERN =
-  /^(?:\(?\d{1,3}\)|\d{1,3}[.、．](?![\d０-９]))\s*(?=[^-+*/×÷−\s\d]\D*\d|\d)/;
+const ORDINAL_PATTERN = /^(?:\(?\d{1,3}\)|\d{1,3}[.、．](?![\d０-９]))\s*(?=[^-+*/×÷−\s])/;
 /** A dash that may be a bullet or a minus, because a number follows it after a space. */
 const DASH_BEFORE_NUMBER_PATTERN = /^[-–—]\s+(?=[\d.,($€£¥₹])/;
-const NOTE_EDGE_PATTERN = /^(?:\s+|[-–—:=≈,;|_…·]|\.\.+)$/;
+const NOTE_EDGE_PATTERN = /^(?:\s+|[-–—:=≈,;|_…·>→]|\.\.+)$/;
 
 export interface TextLineOptions {
   numberLocale: NumberLocale;

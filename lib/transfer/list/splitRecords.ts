@@ -23,11 +23,13 @@ export function splitLines(text: string, maxCount: number): SourceLine[] {
 /** Returns the cells of `text` if it is exactly one record with well-formed quotes. */
 function parseQuotedRecord(text: string, delimiter: Delimiter): string[] | null {
   // Papa Parse takes a quote after a space as text, but people write `milk, "3,20"`.
-  const input = delimiter === "\t" ? text : text.split(`${delimiter} "`).join(`${delimiter}"`);
+  const input = text.replace(/"[^"]*"|([,;|]) (?=")/g, (match, mark) =>
+    mark === delimiter ? mark : match,
+  );
   const { data, errors } = parse<string[]>(input, { delimiter, newline: "\n" });
   const cells = errors.length === 0 && data.length === 1 ? data[0] : undefined;
-  // A tab inside quotes means that two stray quotes were paired across cells.
-  return cells && !(delimiter === "\t" && cells.some((cell) => cell.includes("\t"))) ? cells : null;
+  // A cell with both a tab and a line break means that stray quotes of two rows were paired.
+  return cells && !cells.some((cell) => cell.includes("\t") && cell.includes("\n")) ? cells : null;
 }
 
 /**

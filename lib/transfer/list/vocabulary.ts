@@ -79,6 +79,16 @@ const UNIT_WORDS = createVocabulary(
   millions, billion, mio, mil, lakh, crore, тыс, млн, 万, 萬, 만, cent, cents`,
 );
 
+/** Words that make the number after them part of a title, as in "Week 3". */
+const PERIOD_WORDS = createVocabulary(
+  `week, day, woche, kw, tag, semaine, jour, semana, día, settimana, giorno, dag, tydzień, dzień,
+  неделя, день, hafta, gün, सप्ताह, दिन, الأسبوع, اليوم`,
+);
+
+export function isPeriodWord(word: string): boolean {
+  return PERIOD_WORDS.has(foldLabel(word));
+}
+
 export function isUnitWord(word: string): boolean {
   return UNIT_WORDS.has(word.toLowerCase());
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatExpression } from "@/lib/calculator/display/formatExpression";
 import { evaluateExpression } from "@/lib/calculator/evaluateExpression";
@@ -121,9 +121,9 @@ test("refuses text above 1,000,000 characters", () => {
 test.each([
   ["displayed", formatResult],
   ["copied", formatPlainResult],
-])("a %s number pastes back as the value shown", (_, format) => {
+])("a %s number pastes back as the value shown", async (_, format) => {
   const precisionArbitrary = fc.oneof(fc.constant("auto"), fc.integer({ min: 2, max: 12 }));
-  fc.assert(
+  await fc.assert(
     fc.property(
       valueArbitrary,
       numberLocaleArbitrary,
@@ -146,8 +146,8 @@ test.each([
   );
 });
 
-test("a displayed expression pastes back with its value", () => {
-  fc.assert(
+test("a displayed expression pastes back with its value", async () => {
+  await fc.assert(
     fc.property(expressionArbitrary, numberLocaleArbitrary, (expression, numberLocale) => {
       const pasted = evaluatePasted(formatExpression(expression, numberLocale), numberLocale);
       expect(pasted).toEqual(evaluateExpression(expression, "deg"));

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { unparse } from "papaparse";
 
 import { getNumberLocale } from "@/lib/numbers/getNumberLocale";
@@ -24,6 +24,9 @@ const LINE = {
   createdAt: "2027-01-15T10:20:30.123Z",
 };
 
+/** A cell shows ten digits and switches to an exponent where they no longer fit. */
+const SpreadsheetNumber = ExactDecimal.clone({ toExpPos: 10 });
+
 function formatGermanTable(overrides = {}) {
   return formatTable([{ ...LINE, ...overrides }], {
     numberLocale: getNumberLocale("de", "auto"),
@@ -41,14 +44,17 @@ function simulateSpreadsheet(table) {
   const convertedRows = rows.map(([note, expression, result, ...rest]) => [
     note.replace(/^'/, ""),
     expression.replace(/^'/, ""),
-    new ExactDecimal(result.replace(",", ".")).toSignificantDigits(10).toString().toUpperCase(),
+    new SpreadsheetNumber(result.replace(",", "."))
+      .toSignificantDigits(10)
+      .toString()
+      .toUpperCase(),
     ...rest,
   ]);
   return [header, ...convertedRows];
 }
 
 function assertRoundTrip(arbitrary, transformTable) {
-  fc.assert(
+  return fc.assert(
     fc.property(
       fc.array(arbitrary, { minLength: 1, maxLength: 6 }),
       numberLocaleArbitrary,
@@ -95,24 +101,26 @@ test.each(["1/2", "3-4", "-2*3", "10%", "(5)", "2E3", "12"])(
   },
 );
 
-test("pasting the table reproduces every field, between any two locales", () => {
-  assertRoundTrip(lineArbitrary, (table) => table);
+test("pasting the table reproduces every field, between any two locales", async () => {
+  await assertRoundTrip(lineArbitrary, (table) => table);
 });
 
 describe("after a spreadsheet", () => {
   // Once the guard is consumed, such a note cannot be told from a guarded or quoted cell.
   const unambiguousLine = lineArbitrary.filter(({ note }) => !/^['"]/.test(note ?? ""));
 
-  test("copied cells reproduce every field", () => {
-    assertRoundTrip(unambiguousLine, (table) =>
+  test("copied cells reproduce every field", async () => {
+    await assertRoundTrip(unambiguousLine, (table) =>
       simulateSpreadsheet(table)
         .map((cells) => `${cells.join("\t")}\r\n`)
         .join(""),
     );
   });
 
-  test.each([",", ";"])("a file delimited by %j reproduces every field", (delimiter) => {
-    assertRoundTrip(unambiguousLine, (table) => unparse(simulateSpreadsheet(table), { delimiter }));
+  test.each([",", ";"])("a file delimited by %j reproduces every field", async (delimiter) => {
+    await assertRoundTrip(unambiguousLine, (table) =>
+      unparse(simulateSpreadsheet(table), { delimiter }),
+    );
   });
 
   test("a note keeps its own apostrophe when the guard was consumed", () => {
@@ -123,6 +131,15 @@ describe("after a spreadsheet", () => {
     expect(describeRows(formatGermanTable().replace("1234,5", "1.234,50 €"))[1]).toBe(
       "Miete → 1000*1.2345",
     );
+  });
+
+  test("an exclusion flag that was reformatted is kept", () => {
+    expect(parseList("tea\t2\t2\t1,00\tDEG\t").rows[0].line.excluded).toBe(true);
+  });
+
+  test("a row whose columns were rearranged is refused", () => {
+    const rows = splitCells(formatGermanTable()).map((cells) => cells.reverse().join("\t"));
+    expect(describeRows(rows.join("\n"))).toEqual(["header", "unreadable"]);
   });
 
   test("a result that was edited is refused", () => {

@@ -37,6 +37,8 @@ test.each([
   ["bread, rye 2,50", "bread, rye → 2.50"],
   ["Milk ........ 3.20", "Milk → 3.20"],
   ["Milk......3.20", "Milk → 3.20"],
+  ["Milk......3,20 €", "Milk → 3.20"],
+  ["Milk -> 3.20", "Milk → 3.20"],
   ["Milk . . . . 3.20", "Milk → 3.20"],
   ["apple pie 4", "apple pie → 4"],
   ["pão e leite 4", "pão e leite → 4"],
@@ -70,6 +72,8 @@ test.each([
   ["pasta 2 x 1.89 = 4.00", "severalAmounts"],
   ["refund (12.50)", "accountingNegative"],
   ["coupon 1.00-", "accountingNegative"],
+  ["café 3€50", "invalidNumber"],
+  ["12. Taxi", "noAmount"],
   ["milk 1.2.3", "invalidNumber"],
   ["share 5/0", "divisionByZero"],
   ["(1+2", "unbalancedParentheses"],
@@ -136,7 +140,7 @@ test("refuses a dash that may be a bullet or a minus", () => {
   expect(describeRows("salary 100\n- 20 food")).toEqual(["salary → 100", "unreadable"]);
 });
 
-test.each(["Groceries", "Lisbon 2027", "Groceries 2027-01-15", "# Groceries"])(
+test.each(["Groceries", "Lisbon 2027", "Week 3", "Groceries 2027-01-15", "# Groceries"])(
   "skips the title %j",
   (title) => {
     expect(describeRows(`${title}\nmilk 3.20`)).toEqual(["title", "milk → 3.20"]);

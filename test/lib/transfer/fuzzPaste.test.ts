@@ -1,0 +1,8 @@
+import * as fc from "fast-check";
+
+import { assertSafeParsing, pasteFuzzInput } from "@/test/support/pasteFuzzInputs";
+
+test("no pasted text throws, loses a line or gives an item that cannot be stored", async () => {
+  const property = fc.property(pasteFuzzInput, assertSafeParsing);
+  await expect(fc.assert(property, { seed: 1, numRuns: 5000 })).resolves.toBeUndefined();
+}, 60_000);
