@@ -2,6 +2,7 @@ import { EvaluationError } from "../EvaluationError";
 import { divideValues, multiplyValues } from "./arithmetic";
 import { computeIntegerPower, isOdd } from "./integerPower";
 import {
+  APPROXIMATE_DIGITS,
   convertToDecimal,
   convertToInteger,
   createPowerOfTen,
@@ -15,8 +16,10 @@ import {
   MIN_DOUBLE_EXPONENT,
   negateValue,
   ONE,
+  roundValue,
   setReliableDigits,
   splitValue,
+  UNIT_DENOMINATOR,
   type Value,
 } from "./value";
 
@@ -24,9 +27,17 @@ const HALF = createValue(0.5, EXACT);
 const TEN = createValue(10, EXACT);
 
 export function computePower(base: Value, exponent: Value): Value {
-  const integerExponent = convertToInteger(exponent);
-  if (integerExponent) {
-    const power = computeIntegerPower(base, integerExponent);
+  // A fractional part of an exponent above 1e50 has no effect, and it would take a long division.
+  if (!isNegative(base) && isHugeFraction(exponent)) {
+    const reliableDigits = Math.min(exponent.reliableDigits, APPROXIMATE_DIGITS);
+    return computePower(
+      base,
+      createValue(convertToDecimal(exponent, APPROXIMATE_DIGITS), reliableDigits),
+    );
+  }
+  const roundedParts = splitValue(roundValue(exponent));
+  if (isZero(roundedParts.fraction)) {
+    const power = computeIntegerPower(base, roundedParts.integer);
     const exponentDigits = Math.max(exponent.reliableDigits, DOUBLE_DIGITS);
     return setReliableDigits(power, Math.min(power.reliableDigits, exponentDigits));
   }
@@ -34,8 +45,13 @@ export function computePower(base: Value, exponent: Value): Value {
   if (isZero(base)) return isNegative(exponent) ? divideValues(ONE, base) : base;
 
   // A large exponent would multiply the base's rounding error, so a double takes only the fraction.
-  const { integer, fraction } = splitValue(exponent);
+  const { integer, fraction } =
+    exponent.reliableDigits === EXACT ? roundedParts : splitValue(exponent);
   return multiplyValues(computeIntegerPower(base, integer), computeFractionalPower(base, fraction));
+}
+
+function isHugeFraction({ numerator, denominator }: Value): boolean {
+  return denominator !== UNIT_DENOMINATOR && numerator.e - denominator.e > APPROXIMATE_DIGITS;
 }
 
 export function computeRoot(index: Value, radicand: Value): Value {
@@ -58,6 +74,10 @@ export function computeSquareRoot(radicand: Value): Value {
 
 /** `base` is positive and `exponent` is between -1 and 1. */
 function computeFractionalPower(base: Value, exponent: Value): Value {
+  // As a double, a power near 1e-308 would be subnormal and lose digits.
+  if (isNegative(exponent)) {
+    return divideValues(ONE, computeFractionalPower(base, negateValue(exponent)));
+  }
   const reliableDigits = Math.min(base.reliableDigits, getNonzeroFunctionDigits(exponent));
   const decimalBase = convertToDecimal(base);
 

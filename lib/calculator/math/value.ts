@@ -158,6 +158,8 @@ export function roundValue(value: Value): Value {
 /** Splits `value` into its integer part and a fractional part with the same sign. */
 export function splitValue(value: Value): { integer: Decimal; fraction: Value } {
   const { numerator, denominator, reliableDigits } = value;
+  if (denominator === UNIT_DENOMINATOR && numerator.isInteger())
+    return { integer: numerator, fraction: ZERO };
   const integer =
     denominator === UNIT_DENOMINATOR ? numerator.truncated() : numerator.divToInt(denominator);
   const remainder = numerator.minus(multiplyDecimals(integer, denominator));
@@ -166,11 +168,7 @@ export function splitValue(value: Value): { integer: Decimal; fraction: Value } 
 
 /** Returns the rounded `value` if it is an integer, otherwise null. */
 export function convertToInteger(value: Value): Decimal | null {
-  const rounded = roundValue(value);
-  if (rounded.denominator === UNIT_DENOMINATOR) {
-    return rounded.numerator.isInteger() ? rounded.numerator : null;
-  }
-  const { integer, fraction } = splitValue(rounded);
+  const { integer, fraction } = splitValue(roundValue(value));
   return isZero(fraction) ? integer : null;
 }
 
