@@ -9,7 +9,7 @@ import { exactExpression } from "./exactExpressions";
 import { functionCall, type FunctionCall } from "./functionCalls";
 
 /** docs/calculation-rules.md explains `rightAngle`. An `unexplained` difference is a defect. */
-export type Verdict = "agrees" | "rightAngle" | "unexplained";
+type Verdict = "agrees" | "rightAngle" | "unexplained";
 
 export interface Comparison {
   expression: string;

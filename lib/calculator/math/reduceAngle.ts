@@ -17,6 +17,7 @@ import {
   roundValue,
   setReliableDigits,
   splitValue,
+  UNIT_DENOMINATOR,
   ZERO,
   type Value,
 } from "./value";
@@ -70,7 +71,8 @@ function reduceRadians(angle: Value): ReducedAngle {
 /** Works at the least sufficient precision. `exponent` is that of the leading digit of `angle`. */
 function divideByHalfPi({ numerator, denominator }: Value, exponent: number): Value {
   // The integer part uses up digits, and a literal close to a multiple cancels as many as it has.
-  const canBeLiteral = numerator.precision() <= MAX_EXPRESSION_LENGTH;
+  const canBeLiteral =
+    denominator === UNIT_DENOMINATOR && numerator.precision() <= MAX_EXPRESSION_LENGTH;
   const cancelledDigits = canBeLiteral ? numerator.precision() : RESULT_DIGITS;
   const precision = exponent + cancelledDigits + REDUCTION_GUARD_DIGITS;
   VariableDecimal.set({ precision });
