@@ -12,7 +12,7 @@ const PURE_DIRECTORIES = [
 const PRODUCTION_DIRECTORIES = ["app", "components", "lib"];
 
 module.exports = defineConfig([
-  { ignores: ["build", "dist", "android", "ios", "**/.expo"] },
+  { ignores: ["**/build", "dist", "android", "ios", "**/.expo"] },
   expoConfig,
   {
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },

@@ -1,11 +1,11 @@
-import type { Session, Tape } from "@/lib/tape/types";
+import type { NoteUsage, Session, Tape } from "@/lib/tape/types";
 
 import { selectArchivePage } from "./archive";
 import { createDatabase, type Connection, type Database } from "./connection";
 import { selectItems, selectNoteUsage, spliceItems } from "./items";
 import { deleteSession, selectActiveSession, selectSession, upsertSession } from "./sessions";
 import { selectSettings, upsertDraftExpression, upsertSettings } from "./settings";
-import type { ArchivePage, ArchiveQuery, LaunchData, NoteUsage, Store, StoreChange } from "./Store";
+import type { ArchivePage, ArchiveQuery, LaunchData, Store, StoreChange } from "./Store";
 import { rollBackOpenTransaction, runTransaction } from "./transaction";
 
 /** The Store on a connection that `prepareDatabase` has accepted. */

@@ -1,6 +1,6 @@
 import type { Settings } from "@/lib/settings/settings";
 import type { TapeTotals } from "@/lib/tape/totals";
-import type { ItemSplice, Session, Tape } from "@/lib/tape/types";
+import type { ItemSplice, NoteUsage, Session, Tape } from "@/lib/tape/types";
 
 /**
  * One transaction. Its parts apply in the order of the fields. Applying a change twice in a row
@@ -49,12 +49,6 @@ export interface ArchivePage {
   hasMore: boolean;
   /** The count of all sessions with a `savedAt`, regardless of `searchText`. */
   savedSessionCount: number;
-}
-
-export interface NoteUsage {
-  note: string;
-  useCount: number;
-  lastUsedAt: string;
 }
 
 /** The app's persistent storage. Calls run one at a time, in call order. */

@@ -1,11 +1,10 @@
 import { and, count, desc, eq, gte, inArray, isNotNull, min, sql } from "drizzle-orm";
 
 import { foldSearchText } from "@/lib/tape/text";
-import type { ItemSplice, TapeItem } from "@/lib/tape/types";
+import type { NoteUsage, ItemSplice, TapeItem } from "@/lib/tape/types";
 
 import type { Database } from "./connection";
 import { items } from "./schema";
-import type { NoteUsage } from "./Store";
 
 /** At 10 parameters per row, a statement stays far below SQLite's limit of 32,766. */
 const ROWS_PER_STATEMENT = 250;

@@ -5,11 +5,10 @@ const PAGE_SIZE = 20;
 /** Loads `limit` entries that follow `retainedEntries`, and shows both. */
 async function loadEntries(
   app: AppState,
-  defaultTitleLabel: string,
   retainedEntries: readonly ArchiveEntry[],
   limit: number,
 ): Promise<void> {
-  const { searchText, requestId: previousRequestId } = app.archive.getState();
+  const { searchText, defaultTitleLabel, requestId: previousRequestId } = app.archive.getState();
   const requestId = previousRequestId + 1;
   const isLatestRequest = (): boolean => app.archive.getState().requestId === requestId;
   app.archive.setState({ requestId, status: "loading" });
@@ -27,9 +26,9 @@ async function loadEntries(
 }
 
 /** Reloads as many entries as are shown, so that the list keeps its scroll position. */
-export function refreshArchive(app: AppState, defaultTitleLabel: string): Promise<void> {
+export function refreshArchive(app: AppState): Promise<void> {
   const limit = Math.max(PAGE_SIZE, app.archive.getState().entries.length);
-  return loadEntries(app, defaultTitleLabel, [], limit);
+  return loadEntries(app, [], limit);
 }
 
 export function searchArchive(
@@ -37,11 +36,11 @@ export function searchArchive(
   searchText: string,
   defaultTitleLabel: string,
 ): Promise<void> {
-  app.archive.setState({ searchText });
-  return loadEntries(app, defaultTitleLabel, [], PAGE_SIZE);
+  app.archive.setState({ searchText, defaultTitleLabel });
+  return loadEntries(app, [], PAGE_SIZE);
 }
 
-export async function loadNextArchivePage(app: AppState, defaultTitleLabel: string): Promise<void> {
+export async function loadNextArchivePage(app: AppState): Promise<void> {
   const { entries, hasMore, status } = app.archive.getState();
-  if (hasMore && status === "ready") await loadEntries(app, defaultTitleLabel, entries, PAGE_SIZE);
+  if (hasMore && status === "ready") await loadEntries(app, entries, PAGE_SIZE);
 }

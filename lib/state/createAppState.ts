@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { deserializeInput } from "@/lib/calculator/input/serializeInput";
 import type { Store } from "@/lib/db/Store";
 import { createTotaledTape } from "@/lib/tape/totaledTape";
+import { DEFAULT_TITLE } from "@/lib/tape/types";
 
 import { createSession } from "./createSession";
 import type {
@@ -34,7 +35,7 @@ export async function createAppState(store: Store, environment: AppEnvironment):
       ...createTotaledTape(tape),
       undoStack: [],
       redoStack: [],
-      isSwitching: false,
+      isLocked: false,
     })),
     inputLine: createStore<InputLineState>(() => ({
       input: deserializeInput(draftExpression),
@@ -43,6 +44,7 @@ export async function createAppState(store: Store, environment: AppEnvironment):
     })),
     archive: createStore<ArchiveState>(() => ({
       searchText: "",
+      defaultTitleLabel: DEFAULT_TITLE,
       entries: [],
       hasMore: false,
       savedSessionCount: 0,

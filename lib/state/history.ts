@@ -17,7 +17,7 @@ function commitSplice(
   draftExpression?: string,
 ): boolean {
   const tape = app.tape.getState();
-  if (tape.isSwitching) return false;
+  if (tape.isLocked) return false;
   const session = { ...tape.session, updatedAt: app.getTimestamp() };
   app.tape.setState({ ...applySplice(tape, splice), session, ...history });
   app.writeQueue.enqueue({

@@ -3,6 +3,7 @@ import { EMPTY_INPUT } from "@/lib/calculator/input/types";
 import type { StoreChange } from "@/lib/db/Store";
 import type { Session, Tape, TapeLine } from "@/lib/tape/types";
 
+import { refreshArchive } from "./archiveActions";
 import { createSession } from "./createSession";
 import { renameActiveSession, retitleSession } from "./sessionActions";
 import { showSnackbar } from "./snackbar";
@@ -101,13 +102,16 @@ async function writeDirectly(
   app: AppState,
   createChange: () => Promise<StoreChange> | StoreChange,
 ): Promise<WriteOutcome> {
-  if (app.tape.getState().isSwitching) return "ignored";
+  if (app.tape.getState().isLocked) return "ignored";
+  app.tape.setState({ isLocked: true });
   try {
     await app.store.applyChange(await createChange());
     return "done";
   } catch {
     showSnackbar(app, { type: "saveFailed" });
     return "failed";
+  } finally {
+    app.tape.setState({ isLocked: false });
   }
 }
 
@@ -116,14 +120,17 @@ export async function renameSession(
   sessionId: string,
   title: string,
 ): Promise<WriteOutcome> {
+  let outcome: WriteOutcome = "done";
   if (sessionId === app.tape.getState().session.id) {
     renameActiveSession(app, title);
-    return "done";
+  } else {
+    outcome = await writeDirectly(app, async () => {
+      const saved = await app.store.loadTape(sessionId);
+      return { sessions: saved ? [retitleSession(app, saved.session, title)] : [] };
+    });
   }
-  return writeDirectly(app, async () => {
-    const saved = await app.store.loadTape(sessionId);
-    return { sessions: saved ? [retitleSession(app, saved.session, title)] : [] };
-  });
+  await refreshArchive(app);
+  return outcome;
 }
 
 /** Deletes a session with its items. Deleting the active one opens a new empty session. */
@@ -132,10 +139,8 @@ export async function deleteSession(app: AppState, sessionId: string): Promise<W
     sessionId === app.tape.getState().session.id
       ? await switchSession(app, () => planNewTape(app, null))
       : await writeDirectly(app, () => ({ deletedSessionId: sessionId }));
-  if (outcome === "done") {
-    showSnackbar(app, { type: "sessionDeleted" });
-    // The deletion may have freed the space that a failed write needs.
-    void app.writeQueue.flush();
-  }
+  if (outcome === "done") showSnackbar(app, { type: "sessionDeleted" });
+  // This also retries the write queue, for which the deletion may have freed space.
+  await refreshArchive(app);
   return outcome;
 }

@@ -13,7 +13,7 @@ export function retitleSession(app: AppState, session: Session, text: string): S
 
 function updateSession(app: AppState, patch: Partial<Session>): void {
   const tape = app.tape.getState();
-  if (tape.isSwitching) return;
+  if (tape.isLocked) return;
   const session = { ...tape.session, ...patch };
   const changesTotals = session.roundsToCents !== tape.session.roundsToCents;
   app.tape.setState(

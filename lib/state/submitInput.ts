@@ -11,7 +11,7 @@ import { showSnackbar } from "./snackbar";
 import type { AppState } from "./types";
 
 export type SubmitOutcome =
-  { status: "committed" | "empty" | "rejected" } | { status: "tapeFull"; line: TapeLine };
+  { status: "empty" | "rejected" } | { status: "committed" | "tapeFull"; line: TapeLine };
 
 /** Offers to exclude the included items whose results `input` reused, as they now count twice. */
 function offerToExcludeSources(app: AppState, input: InputState, editedItemId?: string): void {
@@ -30,9 +30,9 @@ function offerToExcludeSources(app: AppState, input: InputState, editedItemId?: 
 
 /** Evaluates the input and appends it, or replaces the item being edited. This is the = key. */
 export function submitInput(app: AppState): SubmitOutcome {
-  const { session, isSwitching } = app.tape.getState();
+  const { session, isLocked } = app.tape.getState();
   const { input, edit } = app.inputLine.getState();
-  if (isSwitching) return { status: "rejected" };
+  if (isLocked) return { status: "rejected" };
   const expression = getInputExpression(input);
   if (expression === "") return { status: "empty" };
 
@@ -44,15 +44,15 @@ export function submitInput(app: AppState): SubmitOutcome {
   }
 
   const calculation = { expression, result: evaluation.value, angleUnit };
+  const line = { ...calculation, note: null, excluded: false, createdAt: app.getTimestamp() };
   if (edit) {
     updateItem(app, "edit", edit.itemId, calculation);
     endEdit(app);
   } else {
-    const line = { ...calculation, note: null, excluded: false, createdAt: app.getTimestamp() };
     if (getFreeItemCount(app) === 0) return { status: "tapeFull", line };
     appendLines(app, "add", [line], serializeInput(EMPTY_INPUT));
     app.inputLine.setState({ input: EMPTY_INPUT, error: null });
   }
   offerToExcludeSources(app, input, edit?.itemId);
-  return { status: "committed" };
+  return { status: "committed", line };
 }

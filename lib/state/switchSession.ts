@@ -55,8 +55,8 @@ export async function switchSession(
   createPlan: (current: Tape) => Promise<SwitchPlan | null> | SwitchPlan | null,
 ): Promise<WriteOutcome> {
   const current = app.tape.getState();
-  if (current.isSwitching) return "ignored";
-  app.tape.setState({ isSwitching: true });
+  if (current.isLocked) return "ignored";
+  app.tape.setState({ isLocked: true });
   try {
     if (!(await app.writeQueue.flush())) throw new Error("The write queue has a failed entry");
     const plan = await createPlan(current);
@@ -70,6 +70,6 @@ export async function switchSession(
     showSnackbar(app, { type: "saveFailed" });
     return "failed";
   } finally {
-    app.tape.setState({ isSwitching: false });
+    app.tape.setState({ isLocked: false });
   }
 }

@@ -3,7 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { InputState } from "@/lib/calculator/input/types";
 import type { AngleUnit, EvaluationErrorCode } from "@/lib/calculator/types";
 import type { ArchiveEntry, Store } from "@/lib/db/Store";
-import type { PasteErrorCode } from "@/lib/numbers/parsePastedExpression";
+import type { PasteErrorCode } from "@/lib/numbers/paste/types";
 import type { Settings } from "@/lib/settings/settings";
 import type { TotaledTape } from "@/lib/tape/totaledTape";
 import type { ItemSplice } from "@/lib/tape/types";
@@ -23,8 +23,8 @@ export interface TapeChange {
 export interface ActiveTapeState extends TotaledTape {
   undoStack: readonly TapeChange[];
   redoStack: readonly TapeChange[];
-  /** True while a session switch is being written. The tape and the input accept no change. */
-  isSwitching: boolean;
+  /** True while a lifecycle step is being written. The tape and the input accept no change. */
+  isLocked: boolean;
 }
 
 export interface ItemEdit {
@@ -46,6 +46,8 @@ export interface InputLineState {
 
 export interface ArchiveState {
   searchText: string;
+  /** The translated default title, which the search matches in place of the stored one. */
+  defaultTitleLabel: string;
   entries: readonly ArchiveEntry[];
   hasMore: boolean;
   savedSessionCount: number;

@@ -11,6 +11,11 @@ export interface BudgetStatus {
 /** Significant digits of a total that are free of the rounding of 28-digit results. */
 const COMPARED_DIGITS = 26;
 
+/** A budget with a fraction is displayed with cents. */
+export function getBudgetAmount(budget: string): Amount {
+  return { value: budget, minFractionDigits: new ExactDecimal(budget).isInteger() ? 0 : 2 };
+}
+
 export function getBudgetStatus(budget: string, total: Amount): BudgetStatus {
   const spent = new ExactDecimal(total.value).toSignificantDigits(COMPARED_DIGITS);
   const limit = new ExactDecimal(budget);
@@ -18,7 +23,10 @@ export function getBudgetStatus(budget: string, total: Amount): BudgetStatus {
     isExceeded: spent.greaterThan(limit),
     difference: {
       value: serializeDecimal(limit.minus(spent).abs()),
-      minFractionDigits: limit.isInteger() ? total.minFractionDigits : 2,
+      minFractionDigits: Math.max(
+        total.minFractionDigits,
+        getBudgetAmount(budget).minFractionDigits,
+      ),
     },
     spentRatio: Math.min(1, Math.max(0, spent.toNumber() / limit.toNumber())),
   };

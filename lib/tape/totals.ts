@@ -63,6 +63,13 @@ export function getCountedAmount(line: SummedLine, roundsToCents: boolean): Amou
   return { value: serializeDecimal(getCountedValue(line.result, true)), minFractionDigits: 2 };
 }
 
+/** Returns what an included line counts as if rounding to cents changes it, otherwise null. */
+export function getRoundingEffect(line: SummedLine, roundsToCents: boolean): Amount | null {
+  if (!roundsToCents || line.excluded) return null;
+  const amount = getCountedAmount(line, true);
+  return new ExactDecimal(amount.value).equals(line.result) ? null : amount;
+}
+
 function accumulateLines(
   totals: TapeTotals,
   lines: readonly SummedLine[],

@@ -4,7 +4,6 @@ import type {
   ArchivePage,
   ArchiveQuery,
   LaunchData,
-  NoteUsage,
   Store,
   StoreChange,
   StoreSource,
@@ -12,7 +11,13 @@ import type {
 import { DEFAULT_SETTINGS, type Settings } from "@/lib/settings/settings";
 import { foldSearchText } from "@/lib/tape/text";
 import { computeTotals } from "@/lib/tape/totals";
-import { DEFAULT_TITLE, type Session, type Tape, type TapeItem } from "@/lib/tape/types";
+import {
+  DEFAULT_TITLE,
+  type NoteUsage,
+  type Session,
+  type Tape,
+  type TapeItem,
+} from "@/lib/tape/types";
 
 type Tapes = Map<string, Tape>;
 type ArchiveCursor = Pick<Session, "id" | "updatedAt">;

@@ -1,0 +1,122 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type TextInputProps, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button, ButtonRow } from "@/components/ui/Button";
+import { NumberText } from "@/components/ui/NumberText";
+import { TextField } from "@/components/ui/TextField";
+import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
+import { useLocalization } from "@/lib/i18n/LocalizationContext";
+import { countCodePoints, normalizeLabel } from "@/lib/tape/text";
+
+import { useDismissInterceptor, useModal } from "./ModalContext";
+import { Sheet } from "./Sheet";
+
+interface FormSheetProps {
+  header: string | ReactElement;
+  label: string;
+  initialText: string;
+  /** In code points. Longer text is kept and marked, never cut. */
+  maxLength?: number;
+  inputProps?: Pick<TextInputProps, "placeholder" | "keyboardType" | "selectTextOnFocus">;
+  submitLabel: string;
+  /** Returns an error message, which keeps the sheet open, or null on success. */
+  onSubmit(text: string): Promise<string | null> | string | null;
+  /** Content above the field. */
+  children?: ReactNode;
+  renderBelowField?(text: string, setText: (text: string) => void): ReactNode;
+}
+
+/** A sheet with one text field. It asks before a dismissal discards typed text. */
+export function FormSheet({
+  header,
+  label,
+  initialText,
+  maxLength,
+  inputProps,
+  submitLabel,
+  onSubmit,
+  children,
+  renderBelowField,
+}: FormSheetProps): ReactElement {
+  const { t } = useLocalization();
+  const { closeModal } = useModal();
+  const [text, setText] = useState(initialText);
+  const [submitError, setSubmitError] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const length = countCodePoints(normalizeLabel(text));
+  const isTooLong = maxLength !== undefined && length > maxLength;
+  const error = isTooLong ? t("form.tooLong", { maxLength }) : submitError;
+  useAnnouncement(isConfirmingDiscard ? t("form.discardQuestion") : error);
+  useDismissInterceptor(text === initialText ? null : () => setIsConfirmingDiscard(true));
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setSubmitError(null);
+    setIsConfirmingDiscard(false);
+  }
+
+  async function submitText(): Promise<void> {
+    if (isTooLong) return;
+    const message = await onSubmit(text);
+    setSubmitError(message);
+    if (message === null) closeModal();
+  }
+
+  const footer = isConfirmingDiscard ? (
+    <>
+      <AppText variant="label">{t("form.discardQuestion")}</AppText>
+      <ButtonRow>
+        <Button variant="dangerTinted" label={t("form.discard")} onPress={closeModal} />
+        <Button label={t("form.keepEditing")} onPress={() => setIsConfirmingDiscard(false)} />
+      </ButtonRow>
+    </>
+  ) : (
+    <ButtonRow>
+      <Button variant="secondary" label={t("common.cancel")} onPress={closeModal} />
+      <Button label={submitLabel} disabled={isTooLong} onPress={submitText} />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet header={header} footer={footer}>
+      <View className="gap-2">
+        {children}
+        <View className="mt-1 flex-row items-end justify-between gap-3">
+          <AppText aria-hidden variant="smallLabel" color="content-subtle">
+            {label}
+          </AppText>
+          {maxLength !== undefined && (
+            <NumberText
+              aria-label={t("form.characterCount", { length, maxLength })}
+              variant="note"
+              color={isTooLong ? "danger" : "content-subtle"}
+            >
+              {`${length}/${maxLength}`}
+            </NumberText>
+          )}
+        </View>
+        <View
+          className={`flex-row rounded-button border-[1.5px] bg-canvas px-3.5 ${error ? "border-danger" : "border-accent"}`}
+        >
+          <TextField
+            autoFocus
+            label={label}
+            value={text}
+            returnKeyType="done"
+            submitBehavior="submit"
+            onChangeText={changeText}
+            onSubmitEditing={submitText}
+            {...inputProps}
+          />
+        </View>
+        {error && (
+          <AppText role="alert" variant="note" color="danger">
+            {error}
+          </AppText>
+        )}
+        {renderBelowField?.(text, changeText)}
+      </View>
+    </Sheet>
+  );
+}

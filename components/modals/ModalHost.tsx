@@ -1,0 +1,85 @@
+import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type HostInstance, KeyboardAvoidingView, Modal, Pressable } from "react-native";
+
+import { ThemedRoot } from "@/components/shell/ThemedRoot";
+import { focusElement, getLastActivatedElement } from "@/lib/platform/screenReader";
+
+import { ModalContext, type ModalControls } from "./ModalContext";
+
+interface ModalState {
+  /** Kept after closing, so that it stays drawn during the fade. */
+  content: ReactElement | null;
+  contentKey: number;
+  isOpen: boolean;
+  trigger: HostInstance | null;
+}
+
+/** The screen behind a modal can take the screen reader's focus only after the fade. */
+const FOCUS_RETURN_DELAY_MS = 400;
+
+/**
+ * The app's only native modal. Its content is swapped, because iOS can freeze when one modal is
+ * presented while another is being dismissed.
+ */
+export function ModalHost({ children }: { children: ReactNode }): ReactElement {
+  const [{ content, contentKey, isOpen, trigger }, setState] = useState<ModalState>({
+    content: null,
+    contentKey: 0,
+    isOpen: false,
+    trigger: null,
+  });
+  const interceptorRef = useRef<(() => void) | null>(null);
+
+  const [controls] = useState<ModalControls>(() => {
+    const closeModal = (): void => setState((state) => ({ ...state, isOpen: false }));
+    return {
+      showModal: (nextContent) =>
+        setState((state) => ({
+          content: nextContent,
+          contentKey: state.contentKey + 1,
+          isOpen: true,
+          trigger: state.isOpen ? state.trigger : getLastActivatedElement(),
+        })),
+      closeModal,
+      dismissModal: () => (interceptorRef.current ?? closeModal)(),
+      setDismissInterceptor: (interceptor) => {
+        interceptorRef.current = interceptor;
+      },
+    };
+  });
+
+  useEffect(() => {
+    if (isOpen || !trigger) return;
+    const timer = setTimeout(() => focusElement(trigger), FOCUS_RETURN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, trigger]);
+
+  return (
+    <ModalContext value={controls}>
+      {children}
+      <Modal
+        visible={isOpen}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="fade"
+        supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+        onRequestClose={controls.dismissModal}
+      >
+        {/* A closing modal ignores touches, so the second tap of a double tap does nothing. */}
+        <ThemedRoot background="scrim" isInert={!isOpen}>
+          <Pressable
+            aria-hidden
+            focusable={false}
+            testID="modal-backdrop"
+            className="absolute inset-0"
+            onPress={controls.dismissModal}
+          />
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+            <Fragment key={contentKey}>{content}</Fragment>
+          </KeyboardAvoidingView>
+        </ThemedRoot>
+      </Modal>
+    </ModalContext>
+  );
+}

@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { useModal } from "@/components/modals/ModalContext";
+import { Sheet } from "@/components/modals/Sheet";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { NumberText } from "@/components/ui/NumberText";
+import { Overline } from "@/components/ui/Overline";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useCopyActions } from "@/lib/hooks/useCopyActions";
+import { useScreenLayout } from "@/lib/hooks/useScreenLayout";
+import { useLocalization } from "@/lib/i18n/LocalizationContext";
+import { computeSummary } from "@/lib/tape/summary";
+import type { TotaledTape } from "@/lib/tape/totaledTape";
+import type { Amount } from "@/lib/tape/totals";
+
+import { BreakdownRow } from "./BreakdownRow";
+import { BREAKDOWN_KINDS, type BreakdownKind, getBreakdown } from "./getBreakdown";
+import { PercentageSheet } from "./PercentageSheet";
+import { SplitCard } from "./SplitCard";
+import { StatCards } from "./StatCards";
+
+const SHEET_PADDING = 20;
+/** The total card's padding and copy button. */
+const TOTAL_CHROME_WIDTH = 68;
+
+function TotalCard({ total, width }: { total: Amount; width: number }): ReactElement {
+  const { t, formatAmount } = useLocalization();
+  const { closeModal } = useModal();
+  const { copyAmount } = useCopyActions();
+  return (
+    <View className="flex-row items-center rounded-button bg-accent-tint py-2 pe-2 ps-3">
+      <View accessible className="flex-1 items-start">
+        <Overline color="accent-text" maxScale={1.4}>
+          {t("tape.total")}
+        </Overline>
+        <NumberText variant="screenTitle" fitWidth={width - TOTAL_CHROME_WIDTH}>
+          {formatAmount(total)}
+        </NumberText>
+      </View>
+      <IconButton
+        icon="content-copy"
+        color="accent-text"
+        label={t("summary.copyTotal")}
+        onPress={() => {
+          closeModal();
+          void copyAmount(total);
+        }}
+      />
+    </View>
+  );
+}
+
+interface SummarySheetProps {
+  tape: TotaledTape;
+  /** Whether `tape` is the active one, which can take a percentage line. */
+  isActive?: boolean;
+}
+
+export function SummarySheet({ tape, isActive = false }: SummarySheetProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { showModal } = useModal();
+  const width = useScreenLayout().sheetWidth - 2 * SHEET_PADDING;
+  const [kind, setKind] = useState<BreakdownKind>("ranked");
+  const summary = computeSummary(tape);
+  const entries = getBreakdown(localization, tape, summary.ranking, kind);
+  const maxMagnitude = entries.reduce(
+    (max, { amount }) => Math.max(max, Math.abs(Number(amount.value))),
+    0,
+  );
+
+  const header = (
+    <View className="gap-2 pb-1">
+      <TotalCard total={summary.total} width={width} />
+      <StatCards summary={summary} width={width} />
+      {entries.length === 0 ? (
+        <AppText color="content-subtle" align="center" style={{ padding: 16 }}>
+          {t("summary.empty")}
+        </AppText>
+      ) : (
+        <>
+          <SplitCard total={summary.total} />
+          {isActive && (
+            <Button
+              variant="tinted"
+              icon="percent-outline"
+              label={t("percentage.title")}
+              onPress={() => showModal(<PercentageSheet tape={tape} />)}
+            />
+          )}
+          <View className="mt-2">
+            <SegmentedControl
+              label={t("summary.breakdown")}
+              segments={BREAKDOWN_KINDS.map((value) => ({ value, text: t(`summary.${value}`) }))}
+              value={kind}
+              onChange={setKind}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet isList header={t("summary.title")}>
+      <FlatList
+        data={entries}
+        windowSize={5}
+        contentContainerStyle={{ paddingHorizontal: SHEET_PADDING }}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <BreakdownRow entry={item} maxMagnitude={maxMagnitude} width={width} />
+        )}
+      />
+    </Sheet>
+  );
+}

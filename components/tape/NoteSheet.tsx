@@ -1,0 +1,68 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { ScrollView } from "react-native";
+
+import { FormSheet } from "@/components/modals/FormSheet";
+import { useModal } from "@/components/modals/ModalContext";
+import { Chip } from "@/components/ui/Chip";
+import { useLocalization } from "@/lib/i18n/LocalizationContext";
+import { useAppState } from "@/lib/state/contexts";
+import { setItemNote } from "@/lib/state/itemActions";
+import { suggestNotes } from "@/lib/tape/suggestNotes";
+import { MAX_NOTE_LENGTH, type NoteUsage, type TapeItem } from "@/lib/tape/types";
+
+import { ItemHeader } from "./ItemHeader";
+
+/** Edits an item's note. Tapping a suggestion saves it at once. */
+export function NoteSheet({ item }: { item: TapeItem }): ReactElement {
+  const app = useAppState();
+  const { t } = useLocalization();
+  const { closeModal } = useModal();
+  const [noteUsage, setNoteUsage] = useState<readonly NoteUsage[]>([]);
+
+  useEffect(() => {
+    // After a failed read the sheet works without suggestions.
+    app.store.loadNoteUsage().then(setNoteUsage, () => undefined);
+  }, [app]);
+
+  function renderSuggestions(text: string): ReactElement | null {
+    if (noteUsage.length === 0) return null;
+    // An unchanged note does not filter, so that relabeling a line is two taps too.
+    const suggestions = suggestNotes(noteUsage, text === item.note ? "" : text);
+    return (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        className="-mx-5"
+        contentContainerClassName="min-h-11 gap-2 px-5"
+      >
+        {suggestions.map((note) => (
+          <Chip
+            key={note}
+            label={note}
+            onPress={() => {
+              setItemNote(app, item.id, note);
+              closeModal();
+            }}
+          />
+        ))}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FormSheet
+      header={<ItemHeader title={t("item.editNote")} line={item} />}
+      label={t("note.label")}
+      initialText={item.note ?? ""}
+      maxLength={MAX_NOTE_LENGTH}
+      inputProps={{ placeholder: t("note.placeholder") }}
+      submitLabel={t("common.save")}
+      onSubmit={(text) => {
+        setItemNote(app, item.id, text);
+        return null;
+      }}
+      renderBelowField={renderSuggestions}
+    />
+  );
+}
