@@ -3,6 +3,7 @@ import "@/global.css";
 import { Stack } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppRoot } from "@/components/shell/AppRoot";
 
@@ -12,8 +13,11 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactElement {
   return (
-    <AppRoot>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppRoot>
+    // Expo Router's own provider reports no insets in the browser preview.
+    <SafeAreaProvider>
+      <AppRoot>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AppRoot>
+    </SafeAreaProvider>
   );
 }

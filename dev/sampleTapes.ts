@@ -100,10 +100,7 @@ export const EXTREMES = createTape(
     { expression: "2.5E-10" },
     {
       expression: "-987654321098765.43",
-      note: "Deposit returned after the supplier confirmed in writing that the oak worktops cannot arrive before the end of next month".slice(
-        0,
-        120,
-      ),
+      note: "Deposit returned after the supplier confirmed in writing that the oak worktops cannot arrive before the end of November.",
     },
   ],
   { budget: "100" },

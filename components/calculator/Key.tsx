@@ -109,6 +109,8 @@ export function Key({
         aria-disabled={disabled}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={activateKey}
+        // A browser follows a touch with a click, which would land on a sheet that the key opened.
+        onTouchEnd={(event) => event.preventDefault()}
         style={{ flex: columnSpan }}
       >
         <View

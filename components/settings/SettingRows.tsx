@@ -8,7 +8,8 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 
-const ROW_CLASS_NAME = "min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1";
+const ROW_CLASS_NAME =
+  "min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 py-1";
 
 export function SettingsSection({
   label,
@@ -20,7 +21,7 @@ export function SettingsSection({
   return (
     <View>
       <SectionLabel label={label} />
-      <View className="gap-1.5 rounded-card bg-card px-4 py-3">{children}</View>
+      <View className="rounded-card bg-card px-4 py-2">{children}</View>
     </View>
   );
 }

@@ -26,7 +26,9 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pb-4">
-        <ScreenTitle title={t("tabs.settings")} />
+        <View className="-mb-2">
+          <ScreenTitle title={t("tabs.settings")} />
+        </View>
         <SettingsSection label={t("settings.appearance")}>
           <SegmentedControl
             label={t("settings.appearance")}

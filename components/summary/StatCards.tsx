@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { NumberText } from "@/components/ui/NumberText";
 import { Overline } from "@/components/ui/Overline";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
+import { shortenQuotient } from "@/lib/tape/shares";
 import type { Summary } from "@/lib/tape/summary";
 import type { ColorToken } from "@/lib/theme/palette";
 
@@ -33,11 +34,14 @@ function StatCard({ label, value, color = "content", rowWidth }: StatCardProps):
 }
 
 export function StatCards({ summary, width }: { summary: Summary; width: number }): ReactElement {
-  const { t, formatAmount, formatCount } = useLocalization();
-  const { ranking, average, excludedSum } = summary;
+  const { t, display, formatAmount, formatCount } = useLocalization();
+  const { total, ranking, average, excludedSum } = summary;
   const amounts = [
     { label: t("summary.lowest"), amount: ranking[0]?.amount, color: "success" as const },
-    { label: t("summary.average"), amount: average },
+    {
+      label: t("summary.average"),
+      amount: average && display.precision === "auto" ? shortenQuotient(average, total) : average,
+    },
     { label: t("summary.highest"), amount: ranking.at(-1)?.amount },
   ];
   return (

@@ -19,7 +19,7 @@ import type { Amount } from "@/lib/tape/totals";
 import { BreakdownRow } from "./BreakdownRow";
 import { BREAKDOWN_KINDS, type BreakdownKind, getBreakdown } from "./getBreakdown";
 import { PercentageSheet } from "./PercentageSheet";
-import { SplitCard } from "./SplitCard";
+import { SplitSheet } from "./SplitSheet";
 import { StatCards } from "./StatCards";
 
 const SHEET_PADDING = 20;
@@ -73,7 +73,7 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
   );
 
   const header = (
-    <View className="gap-2 pb-1">
+    <View className="gap-2">
       <TotalCard total={summary.total} width={width} />
       <StatCards summary={summary} width={width} />
       {entries.length === 0 ? (
@@ -81,31 +81,37 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
           {t("summary.empty")}
         </AppText>
       ) : (
-        <>
-          <SplitCard total={summary.total} />
-          {isActive && (
-            <Button
-              variant="tinted"
-              icon="percent-outline"
-              label={t("percentage.title")}
-              onPress={() => showModal(<PercentageSheet tape={tape} />)}
-            />
-          )}
-          <View className="mt-2">
-            <SegmentedControl
-              label={t("summary.breakdown")}
-              segments={BREAKDOWN_KINDS.map((value) => ({ value, text: t(`summary.${value}`) }))}
-              value={kind}
-              onChange={setKind}
-            />
-          </View>
-        </>
+        <SegmentedControl
+          label={t("summary.breakdown")}
+          segments={BREAKDOWN_KINDS.map((value) => ({ value, text: t(`summary.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+    </View>
+  );
+
+  const tools = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="tinted"
+        icon="call-split"
+        label={t("summary.split")}
+        onPress={() => showModal(<SplitSheet total={summary.total} />)}
+      />
+      {isActive && (
+        <Button
+          variant="tinted"
+          icon="percent-outline"
+          label={t("percentage.title")}
+          onPress={() => showModal(<PercentageSheet tape={tape} />)}
+        />
       )}
     </View>
   );
 
   return (
-    <Sheet isList header={t("summary.title")}>
+    <Sheet isList header={t("summary.title")} footer={entries.length > 0 && tools}>
       <FlatList
         data={entries}
         windowSize={5}

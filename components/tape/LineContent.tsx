@@ -13,9 +13,11 @@ import { useTheme } from "@/lib/theme/ThemeContext";
 
 const LINE_NUMBER_WIDTH = 42;
 const END_PADDING = 16;
-const EQUALS_WIDTH = 14;
+const EQUALS_WIDTH = 16;
 /** The result moves to its own line rather than leave the text less than this. */
-const MIN_TEXT_WIDTH = 96;
+const MIN_TEXT_WIDTH = 72;
+/** Half of an average character's width: text may wrap to two lines beside the result. */
+const TEXT_WIDTH_PER_CHARACTER = 4;
 
 interface LineResultProps {
   line: TapeLine;
@@ -27,7 +29,7 @@ export function LineResult({ line, width }: LineResultProps): ReactElement {
   const { formatAmount } = useLocalization();
   return (
     <View className="flex-row items-center gap-1" style={{ direction: "ltr" }}>
-      <AppText variant="note" color="content-subtle" maxScale={1.3} style={{ flexShrink: 0 }}>
+      <AppText color="content-subtle" maxScale={1.2} style={{ flexShrink: 0 }}>
         =
       </AppText>
       <NumberText
@@ -70,21 +72,21 @@ export function LineContent({
   const { fontScale } = useTheme();
   const roundedAmount = getRoundingEffect(line, roundsToCents);
   const bodyWidth = width - LINE_NUMBER_WIDTH - END_PADDING;
+  const expressionText = formatExpression(line.expression, display.numberLocale);
+  const characterCount = Math.max(expressionText.length, line.note?.length ?? 0);
+  const textWidth = Math.max(MIN_TEXT_WIDTH, characterCount * TEXT_WIDTH_PER_CHARACTER) * fontScale;
   return (
     <View className="min-h-12 flex-row items-center py-1 pe-4">
       <LineNumber lineNumber={lineNumber} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View
-          className="grow"
-          style={{ flexBasis: Math.min(MIN_TEXT_WIDTH * fontScale, bodyWidth) }}
-        >
+        <View className="grow" style={{ flexBasis: Math.min(textWidth, bodyWidth) }}>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <NumberText
               color={line.excluded ? "content-subtle" : "content"}
               isStruck={line.excluded}
               style={{ maxWidth: "100%" }}
             >
-              {formatExpression(line.expression, display.numberLocale)}
+              {expressionText}
             </NumberText>
             {hasTrigonometry(line.expression) && <Badge label={line.angleUnit.toUpperCase()} />}
           </View>

@@ -36,10 +36,10 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      className={`min-h-12 grow flex-row items-center justify-center gap-2 rounded-button px-3 py-2 active:opacity-70 ${background} ${disabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-2 rounded-button px-3 py-2 active:opacity-70 ${background} ${disabled ? "opacity-40" : "opacity-100"}`}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="label" color={color} align="center">
+      <AppText variant="label" color={color} align="center" maxScale={1.5}>
         {label}
       </AppText>
     </Touchable>

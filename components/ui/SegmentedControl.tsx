@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-button bg-control">
+    <View role="radiogroup" aria-label={label} className="my-1 flex-row rounded-button bg-control">
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (

@@ -1,5 +1,10 @@
 import { type ReactElement, useRef } from "react";
-import { type HostInstance, Pressable, type PressableProps } from "react-native";
+import {
+  type GestureResponderEvent,
+  type HostInstance,
+  Pressable,
+  type PressableProps,
+} from "react-native";
 
 import { setLastActivatedElement } from "@/lib/platform/screenReader";
 
@@ -27,10 +32,22 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const elementRef = useRef<HostInstance>(null);
+  const isLongPressRef = useRef(false);
 
   function activate(handler: (() => void) | undefined): void {
     setLastActivatedElement(elementRef.current);
     handler?.();
+  }
+
+  function handleLongPress(): void {
+    isLongPressRef.current = true;
+    activate(onLongPress);
+  }
+
+  /** A browser follows a touch with a click, which would land on the menu of a long press. */
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    if (isLongPressRef.current) event.preventDefault();
+    isLongPressRef.current = false;
   }
 
   return (
@@ -40,7 +57,8 @@ export function Touchable({
       aria-label={label}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={() => activate(onPress)}
-      onLongPress={onLongPress && (() => activate(onLongPress))}
+      onLongPress={onLongPress && handleLongPress}
+      onTouchEnd={handleTouchEnd}
       accessibilityActions={actions?.map((action) => ({ name: action.label, label: action.label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         activate(actions?.find((action) => action.label === nativeEvent.actionName)?.onPerform)

@@ -104,6 +104,13 @@ const MODAL_STATES = {
   },
   "summary-extremes": { scenario: "extremes", prepare: openSummary },
   "summary-empty": { scenario: "empty", prepare: openSummary },
+  split: {
+    scenario: "groceries",
+    async prepare(app) {
+      await openSummary(app);
+      await app.tapButton("summary.split");
+    },
+  },
   percentage: {
     scenario: "groceries",
     async prepare(app) {

@@ -32,7 +32,8 @@ export const CATALOGS: Record<Language, LanguageCatalog> = {
   fr: { translations: fr, getPluralCategory: plurals.fr },
   es: { translations: es, getPluralCategory: plurals.es },
   it: { translations: it, getPluralCategory: plurals.it },
-  "pt-BR": { translations: ptBR, getPluralCategory: plurals.pt },
+  // CLDR's `pt` puts 0 in the singular, but Brazilians write "0 itens", as `pt_PT` gives.
+  "pt-BR": { translations: ptBR, getPluralCategory: plurals.pt_PT },
   nl: { translations: nl, getPluralCategory: plurals.nl },
   pl: { translations: pl, getPluralCategory: plurals.pl },
   ru: { translations: ru, getPluralCategory: plurals.ru },

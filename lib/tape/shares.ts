@@ -13,6 +13,14 @@ export function divideAmount(amount: Amount, divisor: number): Amount {
   return { ...amount, value: serializeDecimal(QuotientDecimal.div(amount.value, divisor)) };
 }
 
+/** Rounds a quotient of 1 or more to cents if `dividend` has no finer digits, for display. */
+export function shortenQuotient(quotient: Amount, dividend: Amount): Amount {
+  const value = new ExactDecimal(quotient.value);
+  const hasFinerDigits = new ExactDecimal(dividend.value).decimalPlaces() > 2;
+  if (hasFinerDigits || value.decimalPlaces() <= 2 || value.abs().lessThan(1)) return quotient;
+  return { value: serializeDecimal(value.toDecimalPlaces(2)), minFractionDigits: 2 };
+}
+
 /** Splits `total` equally. A total in whole cents is split into whole cents. */
 export function splitTotal(total: Amount, shareCount: number): Split {
   const value = new ExactDecimal(total.value);

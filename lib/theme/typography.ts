@@ -22,7 +22,7 @@ export const TEXT_VARIANTS = {
   title: { fontFamily: "Manrope-Bold", fontSize: 17, lineHeight: 24, maxScale: 2 },
   input: { fontFamily: "Inter-Medium", fontSize: 26, lineHeight: 34, maxScale: 1.4 },
   key: { fontFamily: "Inter-Medium", fontSize: 24, lineHeight: 30, maxScale: 1.2 },
-  smallKey: { fontFamily: "Inter-Medium", fontSize: 16, lineHeight: 22, maxScale: 1.2 },
+  smallKey: { fontFamily: "Inter-Medium", fontSize: 15.5, lineHeight: 22, maxScale: 1.1 },
   result: { fontFamily: "Inter-SemiBold", fontSize: 19, lineHeight: 24, maxScale: 2 },
   excludedResult: { fontFamily: "Inter-Regular", fontSize: 19, lineHeight: 24, maxScale: 2 },
   option: { fontFamily: "Inter-Regular", fontSize: 16, lineHeight: 22, maxScale: 2 },

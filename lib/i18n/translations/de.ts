@@ -221,6 +221,7 @@ export const de: Translations = {
     highest: "Maximum",
     excluded: "Gestrichen",
     copyTotal: "Summe kopieren",
+    split: "Aufteilen",
     splitBy: "Geteilt durch {{shareCount}}",
     fewerShares: "Weniger Anteile",
     moreShares: "Mehr Anteile",

@@ -216,6 +216,7 @@ export const en = {
     highest: "Highest",
     excluded: "Excluded",
     copyTotal: "Copy total",
+    split: "Split",
     splitBy: "Split by {{shareCount}}",
     fewerShares: "Fewer shares",
     moreShares: "More shares",

@@ -234,6 +234,7 @@ export const es: Translations = {
     highest: "Máximo",
     excluded: "Excluidas",
     copyTotal: "Copiar total",
+    split: "Dividir",
     splitBy: "Dividir entre {{shareCount}}",
     fewerShares: "Menos partes",
     moreShares: "Más partes",

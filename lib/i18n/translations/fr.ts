@@ -236,6 +236,7 @@ export const fr: Translations = {
     highest: "Maximum",
     excluded: "Exclues",
     copyTotal: "Copier le total",
+    split: "Répartir",
     splitBy: "Partager en {{shareCount}}",
     fewerShares: "Moins de parts",
     moreShares: "Plus de parts",

@@ -234,6 +234,7 @@ export const it: Translations = {
     highest: "Massimo",
     excluded: "Escluse",
     copyTotal: "Copia totale",
+    split: "Dividi",
     splitBy: "Dividi per {{shareCount}}",
     fewerShares: "Meno quote",
     moreShares: "Più quote",

@@ -224,6 +224,7 @@ export const nl: Translations = {
     highest: "Hoogste",
     excluded: "Uitgesloten",
     copyTotal: "Totaal kopiëren",
+    split: "Verdelen",
     splitBy: "Delen door {{shareCount}}",
     fewerShares: "Minder delen",
     moreShares: "Meer delen",

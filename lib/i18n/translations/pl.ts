@@ -239,6 +239,7 @@ export const pl: Translations = {
     highest: "Maksimum",
     excluded: "Pominięte",
     copyTotal: "Kopiuj sumę",
+    split: "Podziel",
     splitBy: "Podziel na {{shareCount}}",
     fewerShares: "Mniej części",
     moreShares: "Więcej części",

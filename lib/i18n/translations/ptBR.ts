@@ -235,6 +235,7 @@ export const ptBR: Translations = {
     highest: "Máximo",
     excluded: "Ignoradas",
     copyTotal: "Copiar total",
+    split: "Dividir",
     splitBy: "Dividir por {{shareCount}}",
     fewerShares: "Menos partes",
     moreShares: "Mais partes",
