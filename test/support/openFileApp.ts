@@ -17,7 +17,7 @@ export interface FileApp {
 }
 
 /** Two runs of the same actions get the same ids and timestamps. */
-function createSequentialEnvironment(): AppEnvironment {
+export function createSequentialEnvironment(): AppEnvironment {
   let idCount = 0;
   let secondCount = 0;
   return {
