@@ -17,12 +17,21 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-reanimated/jest/resolver",
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setup/mockNativeModules.tsx",
+      "<rootDir>/test/setup/failOnConsoleOutput.ts",
+    ],
     testMatch: ["<rootDir>/test/app/**/*.test.tsx"],
     transform: { "\\.[jt]sx?$": [transformer, { ...babelOptions, caller }] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(make-plural|"),
+    ),
   };
 }
 
 module.exports = {
+  // The first screen test of a file also compiles the app when the transform cache is empty.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
