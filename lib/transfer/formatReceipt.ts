@@ -5,10 +5,9 @@ import type { DisplayOptions } from "@/lib/numbers/types";
 import {
   type Amount,
   computeTotals,
-  getCountedValue,
+  getCountedAmount,
   getGrandTotal,
-  getLineAmount,
-  serializeDecimal,
+  getRoundingEffect,
 } from "@/lib/tape/totals";
 import type { Tape, TapeLine } from "@/lib/tape/types";
 
@@ -40,11 +39,9 @@ function formatCalculation(
   roundsToCents: boolean,
   display: DisplayOptions,
 ): string {
-  const amount = roundsToCents
-    ? { value: serializeDecimal(getCountedValue(line.result, true)), minFractionDigits: 2 }
-    : getLineAmount(line);
-  const isRounded = roundsToCents && !getCountedValue(line.result, false).equals(amount.value);
-  const amountText = formatAmount(amount, display);
+  const amountText = formatAmount(getCountedAmount(line, roundsToCents), display);
+  // An excluded line is drawn rounded too, so that it reads like the others.
+  const isRounded = getRoundingEffect({ ...line, excluded: false }, roundsToCents) !== null;
   if (!isRounded && LITERAL_PATTERN.test(line.expression)) return amountText;
 
   const expression = formatExpression(line.expression, display.numberLocale);

@@ -19,8 +19,9 @@ export function formatLiteral(literal: string, numberLocale: NumberLocale): stri
   }
 
   const [, integer, fraction, exponent = ""] = LITERAL_PARTS_PATTERN.exec(literal) ?? [];
+  const integerDigits = integer || "0";
   return (
-    groupDigits(integer || "0", numberLocale) +
+    (exponent ? integerDigits : groupDigits(integerDigits, numberLocale)) +
     (fraction ? numberLocale.decimalSeparator + fraction : "") +
     exponent.replace("+", "").replace("-", MINUS_SIGN)
   );

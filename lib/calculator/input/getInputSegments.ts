@@ -33,8 +33,8 @@ function formatLiteralCharacters(
   const literal = tokens.slice(startIndex, endIndex).join("");
   if (hasSuperscriptIndex(tokens, endIndex)) return [...formatSuperscript(literal)];
 
-  // Leading zeros are not grouped: 0025 drawn as "0.025" would read as a fraction.
-  const groupedDigitCount = literal.startsWith("0") ? 0 : literal.search(/\D|$/);
+  // Grouped, 0025 and 6022E3 would read as the decimals "0.025" and "6.022E3".
+  const groupedDigitCount = /^0|E/.test(literal) ? 0 : literal.search(/\D|$/);
   return [...literal].map((character, index) => {
     if (character === ".") return numberLocale.decimalSeparator;
     return isGroupStart(index, groupedDigitCount, numberLocale)

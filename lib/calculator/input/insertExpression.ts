@@ -1,5 +1,12 @@
 import { createInput } from "./createInput";
-import { findLiteralStart, findOpener, getRole, isOperandSuffix } from "./scanTokens";
+import {
+  findLiteralStart,
+  findOpener,
+  getRole,
+  hasOperandBefore,
+  isOperandSuffix,
+  isSign,
+} from "./scanTokens";
 import { insertTokens } from "./spliceTokens";
 import type { InputState, InputToken } from "./types";
 
@@ -21,21 +28,30 @@ function isCursorIsolated({ tokens, cursorIndex }: InputState): boolean {
   );
 }
 
+/** A sign goes inside a percentage: 200+(-10)% is relative to 200, and 200+(-10%) is not. */
+function encloseOperand(tokens: readonly InputToken[]): InputToken[] {
+  if (isPrimary(tokens)) return [...tokens];
+  const isPercentage =
+    tokens.at(-1) === "%" && isPrimary(tokens.slice(isSign(tokens[0]) ? 1 : 0, -1));
+  return isPercentage ? [...encloseOperand(tokens.slice(0, -1)), "%"] : ["(", ...tokens, ")"];
+}
+
 /**
  * Inserts a canonical `expression` as one operand: in parentheses where a neighbor could bind to a
- * part of it, and with "*" where it would merge with a neighboring literal.
+ * part of it, and with "*" where it would merge with a literal or seem to be added to an operand.
  */
 export function insertExpression(input: InputState, expression: string): InputState {
   const { tokens, cursorIndex } = input;
   const expressionTokens = createInput(expression).tokens;
-  const operand: InputToken[] =
-    isPrimary(expressionTokens) || isCursorIsolated(input)
-      ? [...expressionTokens]
-      : ["(", ...expressionTokens, ")"];
+  const operand = isCursorIsolated(input)
+    ? [...expressionTokens]
+    : encloseOperand(expressionTokens);
 
   if (getRole(operand, 0) === "literal") {
     if (getRole(tokens, cursorIndex - 1) === "literal") operand.unshift("*");
     if (getRole(tokens, cursorIndex) === "literal") operand.push("*");
+  } else if (isSign(expressionTokens[0]) && hasOperandBefore(tokens, cursorIndex)) {
+    operand.unshift("*");
   }
   return insertTokens(input, operand);
 }

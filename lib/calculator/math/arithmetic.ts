@@ -16,6 +16,7 @@ import {
 } from "./value";
 
 export function addValues(left: Value, right: Value): Value {
+  if (getSmallerDigitCount(left, right) === EXACT) return addFractions(left, right, EXACT);
   // Cancellation can leave a small operand with few reliable digits. That limits the position of
   // the sum's last digit, below, and must not cut the leading digits of the other operand.
   const reliableDigits = Math.max(getSmallerDigitCount(left, right), DOUBLE_DIGITS);

@@ -1,6 +1,7 @@
 import { EvaluationError } from "../EvaluationError";
 import { divideValues, multiplyValues } from "./arithmetic";
 import { computeIntegerPower, isOdd } from "./integerPower";
+import { getRootIndex, refineRoot } from "./refineRoot";
 import {
   APPROXIMATE_DIGITS,
   convertToDecimal,
@@ -47,7 +48,10 @@ export function computePower(base: Value, exponent: Value): Value {
   // A large exponent would multiply the base's rounding error, so a double takes only the fraction.
   const { integer, fraction } =
     exponent.reliableDigits === EXACT ? roundedParts : splitValue(exponent);
-  return multiplyValues(computeIntegerPower(base, integer), computeFractionalPower(base, fraction));
+  const fractionalPower = computeFractionalPower(base, fraction);
+  const rootIndex = getRootIndex(exponent);
+  if (rootIndex !== null) return refineRoot(fractionalPower, rootIndex, base);
+  return multiplyValues(computeIntegerPower(base, integer), fractionalPower);
 }
 
 function isHugeFraction({ numerator, denominator }: Value): boolean {
@@ -69,7 +73,8 @@ export function computeSquareRoot(radicand: Value): Value {
   if (isNegative(radicand)) throw new EvaluationError("negativeRoot");
   const decimal = convertToDecimal(radicand);
   if (decimal.e < MIN_DOUBLE_EXPONENT) return computeFractionalPower(radicand, HALF);
-  return createValue(Math.sqrt(decimal.toNumber()), getFunctionDigits(radicand));
+  const root = createValue(Math.sqrt(decimal.toNumber()), getFunctionDigits(radicand));
+  return refineRoot(root, 2, radicand);
 }
 
 /** `base` is positive and `exponent` is between -1 and 1. */

@@ -25,6 +25,8 @@ export const MAX_EXPONENT = 308;
 const MIN_INTERMEDIATE_EXPONENT = -1e9;
 /** A value with a smaller exponent may be subnormal or 0 as a double. */
 export const MIN_DOUBLE_EXPONENT = -300;
+/** decimal.js keeps its digits in `d`, in base 1e7. */
+const DIGITS_PER_WORD = 7;
 
 /** Numerators and denominators. 700 digits span the range from 1e308 to 1e-308. */
 export const ExactDecimal = Decimal.clone({ precision: 700 });
@@ -64,8 +66,12 @@ export function createFraction(
 /** An exact fraction that fills `ExactDecimal` has been rounded; an inexact one needs no more. */
 function isTooLong({ numerator, denominator, reliableDigits }: Value): boolean {
   const digitLimit = reliableDigits === EXACT ? ExactDecimal.precision : 2 * LongDecimal.precision;
-  if (numerator.precision() >= digitLimit) return true;
-  return denominator !== UNIT_DENOMINATOR && denominator.precision() >= digitLimit;
+  return hasDigitCount(numerator, digitLimit) || hasDigitCount(denominator, digitLimit);
+}
+
+/** Returns whether `decimal` has at least `digitCount` significant digits. */
+function hasDigitCount(decimal: Decimal, digitCount: number): boolean {
+  return decimal.d.length * DIGITS_PER_WORD >= digitCount && decimal.precision() >= digitCount;
 }
 
 function approximateValue({ numerator, denominator, reliableDigits }: Value): Value {

@@ -27,6 +27,8 @@ function convertLiteral(text: string, decimalMark: DecimalMark): string | null {
     .replace(/\s/g, " ");
   const [, integer, fraction, exponent] = LITERAL_PATTERNS[decimalMark].exec(literal) ?? [];
   if (integer === undefined || !INTEGER_PATTERN.test(integer)) return null;
+  // A mantissa has no grouping, so "6.022e23" is not 6022e23 in a comma locale.
+  if (exponent && /[.,]/.test(integer)) return null;
   const digits = integer.replace(/^0+|\D/g, "") || "0";
   return digits + (fraction ? `.${fraction}` : "") + (exponent ? `E${exponent}` : "");
 }

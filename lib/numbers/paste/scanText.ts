@@ -53,6 +53,8 @@ const RULES: readonly (readonly [LexemeType, RegExp])[] = [
   ["openParenthesis", /\(/y],
   ["closeParenthesis", /\)/y],
   ["function", /(?:(?:arc|a)?(?:sin|cos|tan)|(?:sin|cos|tan)⁻¹|ln|log|sqrt|root) ?\(/iy],
+  // On its own, "pie" is a word and not π·e.
+  ["word", /(?<![^\s:])pie(?![^\s:])/y],
   [
     "constant",
     /π|(?:pi|e)(?=(?:pi|e){0,8}(?:(?:a?(?:sin|cos|tan)|ln|log|sqrt|root)\(|[-\s\d+*/^%!()=−×÷π√²³¹⁰-⁻]|$))/y,

@@ -1,5 +1,5 @@
 import { isMinus } from "@/lib/numbers/paste/buildExpression";
-import type { Lexeme } from "@/lib/numbers/paste/scanText";
+import { joinLexemes, type Lexeme } from "@/lib/numbers/paste/scanText";
 
 /** The lexemes from `start` up to, but not including, `end`. */
 export interface Span {
@@ -8,6 +8,7 @@ export interface Span {
 }
 
 const TRUE_MINUS = "−";
+const PERCENTAGE_PATTERN = /^\s*[\d.,٫]+\s*[%٪]$/;
 const IMPLICIT_FACTOR_TYPES = new Set(["openParenthesis", "function", "constant", "radical"]);
 
 /** Returns the nearest lexeme after (`step` 1) or before (`step` -1) `index` that is not a space. */
@@ -38,11 +39,16 @@ function isLeadingSign(lexemes: readonly Lexeme[], index: number): boolean {
   return !isAttachedToWord && lexemes[index + 1]?.type !== "space";
 }
 
-/** Beside a note, the dash in "Route 66 - 12.50" and the colon in "Room 4 : 80" are separators. */
+/**
+ * Beside a note, the dash in "Route 66 - 12.50" and the colon in "Room 4 : 80" are separators. The
+ * dash before a final percentage, as in "shirt 20 - 10%", is a minus.
+ */
 function isSeparator(lexemes: readonly Lexeme[], index: number): boolean {
   const lexeme = lexemes[index];
   const isSpaced = lexemes[index - 1]?.type === "space" || lexemes[index + 1]?.type === "space";
-  return lexeme?.text === ":" || (isMinus(lexeme) && lexeme?.text !== TRUE_MINUS && isSpaced);
+  if (lexeme?.text === ":") return true;
+  if (!isMinus(lexeme) || lexeme?.text === TRUE_MINUS || !isSpaced) return false;
+  return !PERCENTAGE_PATTERN.test(joinLexemes(lexemes.slice(index + 1)));
 }
 
 /** Returns where the longest complete calculation from `start` ends and where scanning stopped. */

@@ -119,18 +119,17 @@ export function readCells(
   columns: Columns,
   options: TextLineOptions,
 ): EntryDraft {
+  const readAsText = (): EntryDraft =>
+    readTextLine(record.cells.join(record.delimiter === "," ? ", " : " "), options);
+  if (record.cells.length === 1) return readAsText();
+
   const cells = record.cells.flatMap((text, index) =>
     text === "" ? [] : scanCell(text, columns[index] ?? null),
   );
   const hasAmountColumn = columns.some(
     (role) => role === "price" || role === "amount" || role === "total",
   );
-  if (
-    record.cells.length === 1 ||
-    (!hasAmountColumn && !cells.some(({ kind }) => kind === "amount"))
-  ) {
-    return readTextLine(record.cells.join(record.delimiter === "," ? ", " : " "), options);
-  }
+  if (!hasAmountColumn && !cells.some(({ kind }) => kind === "amount")) return readAsText();
 
   // An unquoted "1,299.00" in comma-separated text has been split into two cells.
   const hasSplitNumber =

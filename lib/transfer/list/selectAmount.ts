@@ -14,6 +14,8 @@ interface Candidate extends Span {
 
 const TIMES_PATTERN = /^[xх×*@]$/;
 const MAGNITUDE_PATTERN = /^[万萬千億亿만천억]$/;
+/** "#4" is an ordinal, and "▲50" is negative in Japan but a rise elsewhere. */
+const NUMBER_PREFIX_PATTERN = /^[#▲△▼▽]$/;
 /** A dash is not one of them here, because "rent 100 - 20" may be a subtraction. */
 const SEPARATOR_PATTERN = /^(?:[:=…]|\.\.+)$/;
 
@@ -27,8 +29,10 @@ function isPartOfNote(
   const nextWord = getNeighbor(lexemes, end - 1, 1);
   if (nextWord?.type === "word" && own.at(-1)?.type === "number" && isUnitWord(nextWord.text))
     return true;
-  if (before?.text === "#" || after?.text === "¢" || MAGNITUDE_PATTERN.test(before?.text ?? ""))
+  if (NUMBER_PREFIX_PATTERN.test(before?.text ?? "") || MAGNITUDE_PATTERN.test(before?.text ?? ""))
     return true;
+  // In "taxi 12e" the letter may be the euro or the constant.
+  if (after?.text === "¢" || (own.length === 2 && own[1]?.text === "e")) return true;
   if (own.at(-1)?.type === "postfix" && own.filter(({ type }) => type === "number").length === 1)
     return true;
   if (isPrice(own)) return false;
@@ -75,6 +79,15 @@ function isStatedResult(
   );
 }
 
+/** In "3 € 50" and "eggs 12 EUR 3", the currency may belong to either number or to both. */
+function isCurrencyShared(lexemes: readonly Lexeme[], price: Candidate): boolean {
+  return (
+    price.lexemes.at(-1)?.type === "currency" &&
+    !isPrice(price.lexemes.slice(0, -1)) &&
+    getNeighbor(lexemes, price.end - 1, 1)?.type === "number"
+  );
+}
+
 /** Among several numbers, the amount is the only price, or else the one after a separator. */
 function chooseCandidate(
   lexemes: readonly Lexeme[],
@@ -85,6 +98,7 @@ function chooseCandidate(
   const [price, otherPrice] = candidates.filter((candidate) => isPrice(candidate.lexemes));
   if (otherPrice) return undefined;
   if (price) {
+    if (price !== last && isCurrencyShared(lexemes, price)) return undefined;
     const hasCurrency = price.lexemes.some(({ type }) => type === "currency");
     return price === last || price.start === 0 || hasCurrency ? price : undefined;
   }

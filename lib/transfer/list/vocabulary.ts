@@ -1,6 +1,6 @@
 import { foldSearchText } from "@/lib/tape/text";
 
-export type ColumnRole = "note" | "date" | "quantity" | "price" | "amount" | "total";
+export type ColumnRole = "note" | "date" | "quantity" | "price" | "amount" | "total" | "credit";
 
 /** Parenthesized text, digits and ASCII or common CJK punctuation, none of which names a label. */
 const LABEL_NOISE_PATTERN = /\([^()]*\)|[!-@[-`{-~€£¥₹₽₩₺…–—、。【】]/g;
@@ -69,6 +69,14 @@ const COLUMN_LABELS: readonly (readonly [ColumnRole, Set<string>])[] = [
       القيمة, النتيجة`,
     ),
   ],
+  // The sign of a bank statement's credit column is unknown, so its cells are never amounts.
+  [
+    "credit",
+    createVocabulary(
+      `credit, credits, deposit, deposits, money in, paid in, haben, gutschrift, crédito, abono,
+      entrate, uznania, приход, alacak, 入金, 입금, 收入, जमा, دائن`,
+    ),
+  ],
   ["total", new Set([...TOTAL_LABELS, "line total", "total price", "total cost", "gesamtpreis"])],
 ];
 
@@ -76,7 +84,9 @@ const COLUMN_LABELS: readonly (readonly [ColumnRole, Set<string>])[] = [
 const UNIT_WORDS = createVocabulary(
   `kg, g, gr, mg, l, ml, cl, dl, lb, lbs, oz, gal, cm, mm, m, km, kwh, gb, tb, pack, packs, pk, pc,
   pcs, ct, dozen, items, stk, stück, szt, adet, кг, г, л, мл, шт, 個, 本, 枚, 개, 个, 斤, k, million,
-  millions, billion, mio, mil, lakh, crore, тыс, млн, 万, 萬, 만, cent, cents`,
+  millions, billion, mio, mil, lakh, crore, тыс, млн, 万, 萬, 만, cent, cents, thousand, bn, tsd,
+  tausend, millionen, mrd, mille, millones, mila, milioni, duizend, miljoen, tys, mln, mld, bin,
+  milyon, тысяч, млрд, 千, 億, 亿, 천, 억, हजार, लाख, करोड़, ألف, مليون`,
 );
 
 /** Words that make the number after them part of a title, as in "Week 3". */
@@ -90,7 +100,7 @@ export function isPeriodWord(word: string): boolean {
 }
 
 export function isUnitWord(word: string): boolean {
-  return UNIT_WORDS.has(word.toLowerCase());
+  return UNIT_WORDS.has(foldSearchText(word));
 }
 
 function removeCurrencyCode(text: string): string {

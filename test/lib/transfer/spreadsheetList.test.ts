@@ -30,6 +30,11 @@ test("skips a header in unknown words", () => {
   expect(describeRows("Mitä\tPaljonko\nmaito\t3,20")).toEqual(["header", "maito → 3.20"]);
 });
 
+test("does not add a bank statement's credits to its debits", () => {
+  const text = "Description\tDebit\tCredit\nShop\t5.00\t\nSalary\t\t100.00";
+  expect(describeRows(text)).toEqual(["header", "Shop → 5.00", "noAmount"]);
+});
+
 test("multiplies a quantity column by a price column", () => {
   expect(describeRows("Menge;Artikel;Preis\n2;Nudeln;1,89\n1;Milch;3,20", "de")).toEqual([
     "header",

@@ -38,3 +38,7 @@ test("a reused result is drawn at the display precision", () => {
   const options = { ...ENGLISH_OPTIONS, precision: 3 };
   expect(drawInput(pressKeys("reuse:0.66666666"), { options })).toBe("0.667");
 });
+
+test("a mantissa is not grouped", () => {
+  expect(drawInput(pressKeys("6 0 2 2 EXP 3"))).toBe("6022E3");
+});

@@ -121,6 +121,10 @@ describe("results and pasted expressions", () => {
     ["a paste that fills a function is not enclosed", "√ paste:1+2", "√(1 + 2|)"],
     ["a pasted sum is enclosed after an operator", "3 × paste:1+2", "3 × (1 + 2)|"],
     ["a pasted negative number is enclosed before x²", "x² cursor:0 paste:-3", "(−3)|²"],
+    ["a pasted percentage stays relative", "2 0 0 + paste:10%", "200 + 10%|"],
+    ["a pasted negative percentage stays relative", "2 0 0 + paste:-10%", "200 + (−10)%|"],
+    ["a pasted sum that ends in % is enclosed", "2 × paste:50+10%", "2 × (50 + 10%)|"],
+    ["a pasted signed number after an operand shows its ×", "2 0 0 paste:-5", "200 × (−5)|"],
     ["a pasted number is not enclosed", "3 × paste:12.50", "3 × 12.50|"],
     ["a pasted number never merges with digits", "1 2 cursor:1 paste:7", "1 × 7 × |2"],
   ]);
