@@ -1,5 +1,7 @@
+import * as fc from "fast-check";
+
 import { RECENT_NOTE_COUNT } from "@/lib/db/items";
-import { getGrandTotal } from "@/lib/tape/totals";
+import { computeTotals, getGrandTotal } from "@/lib/tape/totals";
 import { DEFAULT_TITLE } from "@/lib/tape/types";
 import {
   buildActiveSession,
@@ -58,6 +60,29 @@ describeEachStore((context) => {
       expect(empty.itemCount).toBe(0);
       expect(filled).toMatchObject({ itemCount: 3, excludedCount: 1 });
       expect(getGrandTotal(filled)).toEqual({ value: "0.3", minFractionDigits: 2 });
+    });
+
+    it("has the total that the open tape has", async () => {
+      const result = fc.oneof(
+        fc.integer().map((cents) => String(cents / 100)),
+        fc.integer().map((thousandths) => String(thousandths / 1000)),
+        fc.constantFrom("0", "999999999999", "-99999999.99", "1E-7", "1E+21", "90071992547409.93"),
+      );
+      const fields = fc.record({
+        result,
+        expression: fc.constantFrom("1", "1.5", "1.25"),
+        excluded: fc.boolean(),
+      });
+      await fc.assert(
+        fc.asyncProperty(fc.array(fields), fc.boolean(), async (lines, roundsToCents) => {
+          const items = lines.map((line, index) => buildItem(`item${index}`, line));
+          await context.store.applyChange({ deletedSessionId: "a" });
+          await storeTape(buildSavedSession("a", { roundsToCents }), items);
+          const [{ totals }] = (await loadPage()).entries;
+          expect(getGrandTotal(totals)).toEqual(getGrandTotal(computeTotals(items, roundsToCents)));
+        }),
+        { seed: 1, numRuns: 60 },
+      );
     });
 
     it("rounds each line of a session with roundsToCents", async () => {
