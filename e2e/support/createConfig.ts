@@ -1,13 +1,16 @@
+import { type PlaywrightTestConfig, defineConfig } from "@playwright/test";
 import path from "node:path";
-
-import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "@/scripts/findChromium";
 
 const ROOT_DIRECTORY = path.join(__dirname, "../..");
 
 /** Returns a Playwright configuration that serves the web export in `exportDirectory`. */
-export function createConfig(exportDirectory, port, overrides) {
+export function createConfig(
+  exportDirectory: string,
+  port: number,
+  overrides: PlaywrightTestConfig,
+): PlaywrightTestConfig {
   return defineConfig(
     {
       outputDir: path.join(ROOT_DIRECTORY, "build/playwright", String(port)),

@@ -1,5 +1,7 @@
 import { createLocalization } from "@/lib/i18n/createLocalization";
 
+import { createTouchscreen, getCenter } from "./touchscreen";
+
 const KEY_NAMES = {
   ".": "decimalSeparator",
   "+": "plus",
@@ -11,8 +13,9 @@ const KEY_NAMES = {
   ")": "closeParenthesis",
   "=": "equals",
 };
-const LONG_PRESS_MS = 600;
 const SWIPE_STEP_COUNT = 8;
+/** Chromium treats a finger that lifts in motion as a fling, and spends the next tap to stop it. */
+const SWIPE_REST_MS = 120;
 
 /** Operates the app by touch, finding controls by their labels in `language`. */
 export function createDriver(page, language = "en") {
@@ -23,16 +26,13 @@ export function createDriver(page, language = "en") {
   const getButton = (name) => page.getByRole("button", { name, exact: true }).last();
 
   async function touchElement(locator, performTouch) {
-    await locator.tap({ trial: true });
-    const box = await locator.boundingBox();
-    const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-    const devtools = await page.context().newCDPSession(page);
-    const sendTouch = (type, touchPoints) =>
-      devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
-    await sendTouch("touchStart", [start]);
-    await performTouch((offsetX) => sendTouch("touchMove", [{ ...start, x: start.x + offsetX }]));
-    await sendTouch("touchEnd", []);
-    await devtools.detach();
+    // A sheet that is fading out still counts as open.
+    await page.getByRole("dialog").waitFor({ state: "detached" });
+    const start = await getCenter(locator);
+    const touchscreen = await createTouchscreen(page);
+    await touchscreen.press([start]);
+    await performTouch((offsetX) => touchscreen.move([{ ...start, x: start.x + offsetX }]));
+    await touchscreen.release();
   }
 
   return {
@@ -57,7 +57,9 @@ export function createDriver(page, language = "en") {
       }
     },
 
-    longPress: (locator) => touchElement(locator, () => page.waitForTimeout(LONG_PRESS_MS)),
+    /** Holds a finger on `locator` until `waitWhileHeld` resolves, by default until a sheet opens. */
+    longPress: (locator, waitWhileHeld = () => page.getByRole("dialog").waitFor()) =>
+      touchElement(locator, () => waitWhileHeld()),
 
     /** Swipes by `distance` pixels. `whileHeld` runs before the finger lifts. */
     swipe: (locator, distance = -130, whileHeld) =>
@@ -65,6 +67,7 @@ export function createDriver(page, language = "en") {
         for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
           await moveTouch((distance * step) / SWIPE_STEP_COUNT);
         }
+        await page.waitForTimeout(SWIPE_REST_MS);
         await whileHeld?.();
       }),
   };
