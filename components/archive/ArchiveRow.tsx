@@ -21,7 +21,6 @@ import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { useAppState } from "@/lib/state/contexts";
 import { deleteSession } from "@/lib/state/lifecycle";
 import type { ArchiveEntry } from "@/lib/state/types";
-import { getGrandTotal } from "@/lib/tape/totals";
 import { useTheme } from "@/lib/theme/ThemeContext";
 
 import { SwipeActions } from "./SwipeActions";
@@ -46,7 +45,7 @@ export function ArchiveRow({
   onSwipeOpenChange,
 }: ArchiveRowProps): ReactElement {
   const app = useAppState();
-  const { t, formatAmount, formatTitle } = useLocalization();
+  const { t, formatTotal, formatTitle } = useLocalization();
   const { fontScale } = useTheme();
   const { showModal } = useModal();
   const playHaptic = useHaptics();
@@ -55,7 +54,7 @@ export function ArchiveRow({
   const activeTape = useStore(app.tape, (tape) => (tape.session.id === id ? tape : null));
   const { session, totals } = activeTape ?? entry;
   const title = formatTitle(session.title);
-  const total = formatAmount(getGrandTotal(totals));
+  const total = formatTotal(totals);
   const details = `${dateText} · ${t("tape.itemCount", { count: totals.itemCount })}`;
 
   const renameAction: MenuAction = {
@@ -118,7 +117,7 @@ export function ArchiveRow({
             className="grow"
             style={{ flexBasis: Math.min(MIN_TEXT_WIDTH * fontScale, width - CHROME_WIDTH) }}
           >
-            <AppText variant="title" numberOfLines={2}>
+            <AppText variant="title" maxScale={1.5} numberOfLines={2}>
               {title}
             </AppText>
             {entry.match && (
@@ -136,7 +135,7 @@ export function ArchiveRow({
               {activeTape && <Badge label={t("archive.inUse")} />}
             </View>
           </View>
-          <NumberText variant="title" fitWidth={width - CHROME_WIDTH}>
+          <NumberText variant="title" maxScale={1.5} fitWidth={width - CHROME_WIDTH}>
             {total}
           </NumberText>
         </View>

@@ -18,7 +18,7 @@ export function CalculatorScreen(): ReactElement {
   const { isSideBySide, tapeWidth } = useScreenLayout();
   return (
     <SafeArea>
-      <View className={`flex-1 self-center ${isSideBySide ? "flex-row gap-4" : "gap-1.5"}`}>
+      <View className={`flex-1 self-center ${isSideBySide ? "flex-row gap-4" : "gap-[3px]"}`}>
         <View className={isSideBySide ? "" : "flex-1"} style={{ width: tapeWidth }}>
           <SaveFailureBanner />
           <TopBar />

@@ -42,7 +42,7 @@ export function Keypad(): ReactElement {
   const isScientific = keypadMode === "scientific";
   const width = keypadWidth + KEY_GAP;
   return (
-    <View style={{ direction: "ltr", width, margin: -KEY_GAP / 2, flexShrink: 1 }}>
+    <View style={{ direction: "ltr", width, marginHorizontal: -KEY_GAP / 2, flexShrink: 1 }}>
       <ControlStrip isScientific={isScientific} />
       {isScientific && <ScientificKeys isPaged={hasPagedScientificKeys} width={width} />}
       {BASIC_ROWS.map((row) => (

@@ -30,7 +30,7 @@ function TitleButton({ subtitle }: { subtitle?: string }): ReactElement {
     <Touchable
       label={t("tape.renameLabel", { title })}
       onPress={() => showModal(<RenameSheet session={app.tape.getState().session} />)}
-      className="min-h-11 flex-1 justify-center active:opacity-60"
+      className="min-h-11 flex-1 justify-center pe-1.5 active:opacity-60"
     >
       <View className="flex-row items-center gap-1">
         <AppText variant="title" maxScale={subtitle ? 0.95 : 1.3} numberOfLines={1}>

@@ -5,12 +5,12 @@ import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { announceText } from "@/lib/platform/screenReader";
 import { useAppState } from "@/lib/state/contexts";
 import { type SubmitOutcome, submitInput } from "@/lib/state/submitInput";
-import { getGrandTotal, getLineAmount } from "@/lib/tape/totals";
+import { getLineAmount } from "@/lib/tape/totals";
 
 /** Returns the = action with its feedback: haptic, announcement and the offer at the item limit. */
 export function useSubmitInput(): () => SubmitOutcome {
   const app = useAppState();
-  const { t, formatAmount } = useLocalization();
+  const { t, formatAmount, formatTotal } = useLocalization();
   const { showModal } = useModal();
   const playHaptic = useHaptics();
 
@@ -22,7 +22,7 @@ export function useSubmitInput(): () => SubmitOutcome {
       showModal(<SaveSheet session={session} pendingLine={outcome.line} />);
     } else if (outcome.status === "committed") {
       const result = formatAmount(getLineAmount(outcome.line));
-      const total = formatAmount(getGrandTotal(totals));
+      const total = formatTotal(totals);
       announceText(t("input.resultAnnouncement", { result, total }));
     }
     return outcome;

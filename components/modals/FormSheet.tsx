@@ -6,6 +6,7 @@ import { Button, ButtonRow } from "@/components/ui/Button";
 import { NumberText } from "@/components/ui/NumberText";
 import { TextField } from "@/components/ui/TextField";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
+import { useScreenLayout } from "@/lib/hooks/useScreenLayout";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { countCodePoints, normalizeLabel } from "@/lib/tape/text";
 
@@ -41,6 +42,7 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   const { t } = useLocalization();
   const { closeModal } = useModal();
+  const { isCompact } = useScreenLayout();
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -63,7 +65,7 @@ export function FormSheet({
     if (message === null) closeModal();
   }
 
-  const footer = isConfirmingDiscard ? (
+  const buttons = isConfirmingDiscard ? (
     <>
       <AppText variant="label">{t("form.discardQuestion")}</AppText>
       <ButtonRow>
@@ -79,7 +81,7 @@ export function FormSheet({
   );
 
   return (
-    <Sheet header={header} footer={footer}>
+    <Sheet header={header} footer={!isCompact && buttons}>
       <View className="gap-2">
         {children}
         <View className="mt-1 flex-row items-end justify-between gap-3">
@@ -97,7 +99,7 @@ export function FormSheet({
           )}
         </View>
         <View
-          className={`flex-row rounded-button border-[1.5px] bg-canvas px-3.5 ${error ? "border-danger" : "border-accent"}`}
+          className={`flex-row rounded-button border-[1.5px] bg-card-inset px-3.5 ${error ? "border-danger" : "border-accent"}`}
         >
           <TextField
             autoFocus
@@ -116,6 +118,8 @@ export function FormSheet({
           </AppText>
         )}
         {renderBelowField?.(text, changeText)}
+        {/* Above the keyboard of a short screen, fixed buttons would leave no room for the field. */}
+        {isCompact && buttons}
       </View>
     </Sheet>
   );

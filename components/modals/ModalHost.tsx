@@ -1,8 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { type HostInstance, KeyboardAvoidingView, Modal, Pressable } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemedRoot } from "@/components/shell/ThemedRoot";
 import { focusElement, getLastActivatedElement } from "@/lib/platform/screenReader";
+import { SCREEN_MARGIN } from "@/lib/theme/layout";
 
 import { ModalContext, type ModalControls } from "./ModalContext";
 
@@ -28,6 +30,8 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
     isOpen: false,
     trigger: null,
   });
+  // The keyboard covers the bottom inset, so a sheet's padding for it can go under the keyboard.
+  const keyboardOffset = Math.min(0, SCREEN_MARGIN - useSafeAreaInsets().bottom);
   const interceptorRef = useRef<(() => void) | null>(null);
 
   const [controls] = useState<ModalControls>(() => {
@@ -72,10 +76,15 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
             aria-hidden
             focusable={false}
             testID="modal-backdrop"
-            className="absolute inset-0"
+            className="absolute inset-0 web:outline-none"
             onPress={controls.dismissModal}
           />
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={keyboardOffset}
+            pointerEvents="box-none"
+            style={{ flex: 1 }}
+          >
             <Fragment key={contentKey}>{content}</Fragment>
           </KeyboardAvoidingView>
         </ThemedRoot>

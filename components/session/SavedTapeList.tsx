@@ -23,6 +23,8 @@ import type { TapeItem } from "@/lib/tape/types";
  */
 const MAX_ROWS_ABOVE_MATCH = 40;
 const VISIBLE_ROW_COUNT = 20;
+/** The distance from the top of the list at which a match is shown. */
+const MATCH_OFFSET = 96;
 
 const SavedTapeRow = memo(function SavedTapeRow({
   item,
@@ -56,6 +58,20 @@ const SavedTapeRow = memo(function SavedTapeRow({
   );
 });
 
+/** The date of a one-day tape. A longer one has day headings instead. */
+function TapeDate({ tape }: { tape: TotaledTape }): ReactElement | null {
+  const { t, formatDate } = useLocalization();
+  const [firstItem] = tape.items;
+  if (tape.dayTotals.size > 1) return null;
+  return (
+    <View className="bg-card px-4 py-3">
+      <AppText variant="note" color="content-subtle" align="center">
+        {firstItem ? formatDate(new Date(firstItem.createdAt), "fullDate") : t("session.empty")}
+      </AppText>
+    </View>
+  );
+}
+
 interface SavedTapeListProps {
   tape: TotaledTape;
   matchedItemId?: string;
@@ -63,32 +79,28 @@ interface SavedTapeListProps {
 }
 
 export function SavedTapeList({ tape, matchedItemId, width }: SavedTapeListProps): ReactElement {
-  const { t, formatDate } = useLocalization();
-  const { session, items, dayTotals } = tape;
+  const { t } = useLocalization();
+  const { session, items } = tape;
   const matchIndex = items.findIndex(({ id }) => id === matchedItemId);
   const [startIndex, setStartIndex] = useState(Math.max(0, matchIndex - MAX_ROWS_ABOVE_MATCH));
   const listRef = useRef<FlatList<TapeItem>>(null);
   const isScrollPendingRef = useRef(matchIndex > 0);
-  const date = new Date((dayTotals.size === 1 && items[0]?.createdAt) || session.updatedAt);
 
   function scrollToMatch(): void {
     if (!isScrollPendingRef.current) return;
     isScrollPendingRef.current = false;
     const index = matchIndex - startIndex;
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+    listRef.current?.scrollToIndex({ index, viewOffset: MATCH_OFFSET, animated: false });
   }
 
-  const header = (
-    <View className="rounded-t-card bg-card px-4 py-3">
-      {startIndex > 0 ? (
+  const header =
+    startIndex > 0 ? (
+      <View className="bg-card px-4 py-3">
         <Button variant="tinted" label={t("tape.showEarlier")} onPress={() => setStartIndex(0)} />
-      ) : (
-        <AppText variant="note" color="content-subtle" align="center">
-          {items.length === 0 ? t("session.empty") : formatDate(date, "fullDate")}
-        </AppText>
-      )}
-    </View>
-  );
+      </View>
+    ) : (
+      <TapeDate tape={tape} />
+    );
 
   return (
     <FlatList

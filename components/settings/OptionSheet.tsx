@@ -48,7 +48,7 @@ export function OptionSheet<Value extends string | number>({
                 {option.label}
               </AppText>
               {option.sample && (
-                <NumberText color="content-subtle" fitWidth={170}>
+                <NumberText color="content-subtle" fitWidth={150}>
                   {option.sample}
                 </NumberText>
               )}

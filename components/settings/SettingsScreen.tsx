@@ -13,6 +13,7 @@ import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { SETTING_OPTIONS } from "@/lib/settings/settings";
 import { useAppState } from "@/lib/state/contexts";
 import { updateSettings } from "@/lib/state/settingsActions";
+import { useTheme } from "@/lib/theme/ThemeContext";
 
 import { AccentPicker } from "./AccentPicker";
 import { LanguageAndNumbersSection } from "./LanguageAndNumbersSection";
@@ -21,6 +22,7 @@ import { SettingRow, SettingsSection } from "./SettingRows";
 export function SettingsScreen(): ReactElement {
   const app = useAppState();
   const { t } = useLocalization();
+  const { hasLargeText } = useTheme();
   const settings = useStore(app.settings);
 
   return (
@@ -72,7 +74,7 @@ export function SettingsScreen(): ReactElement {
           </SettingRow>
         </SettingsSection>
         <SettingsSection label={t("settings.privacy")}>
-          <View className="flex-row items-center gap-3 py-1">
+          <View className={`gap-3 py-2 ${hasLargeText ? "" : "flex-row items-center"}`}>
             <IconTile icon="shield-check-outline" />
             <AppText variant="note" color="content-subtle">
               {t("settings.privacyStatement")}

@@ -29,7 +29,7 @@ export function FloatingTabBar({ state, insets, navigateToTab }: BottomTabBarPro
     <View
       className="items-center bg-canvas"
       style={{
-        paddingTop: gap,
+        paddingTop: gap - 3,
         paddingBottom: Math.max(insets.bottom - HOME_INDICATOR_OVERLAP, gap),
       }}
     >

@@ -1,5 +1,5 @@
 import { useLocales } from "expo-localization";
-import { LocaleProvider } from "expo-router";
+import { DefaultTheme, LocaleProvider, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect } from "react";
@@ -12,6 +12,8 @@ import { getPalette } from "@/lib/theme/palette";
 import { FontScaleContext, ThemeContext } from "@/lib/theme/ThemeContext";
 
 import { ThemedRoot } from "./ThemedRoot";
+
+const LARGE_FONT_SCALE = 1.3;
 
 interface PresentationProviderProps {
   settings: Settings;
@@ -28,6 +30,11 @@ export function PresentationProvider({
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = theme === "system" ? systemScheme : theme;
   const colors = getPalette(scheme, accent);
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === "dark",
+    colors: { ...DefaultTheme.colors, background: colors.canvas },
+  };
   const systemFontScale = useWindowDimensions().fontScale;
   const fontScale = use(FontScaleContext) ?? systemFontScale;
 
@@ -37,10 +44,14 @@ export function PresentationProvider({
 
   return (
     <LocalizationContext value={localization}>
-      <ThemeContext value={{ scheme, colors, fontScale }}>
+      <ThemeContext
+        value={{ scheme, colors, fontScale, hasLargeText: fontScale > LARGE_FONT_SCALE }}
+      >
         <LocaleProvider direction={localization.direction}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-          <ThemedRoot background="canvas">{children}</ThemedRoot>
+          <ThemeProvider value={navigationTheme}>
+            <ThemedRoot background="canvas">{children}</ThemedRoot>
+          </ThemeProvider>
         </LocaleProvider>
       </ThemeContext>
     </LocalizationContext>

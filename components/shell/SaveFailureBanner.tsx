@@ -30,7 +30,7 @@ export function SaveFailureBanner(): ReactElement | null {
         className="min-h-11 flex-1 flex-row items-center gap-2 py-1 ps-3 active:opacity-60"
       >
         <Icon name="alert-circle-outline" size={18} color="danger" />
-        <AppText variant="smallLabel" color="danger" maxScale={1.2}>
+        <AppText variant="smallLabel" color="danger" maxScale={1.1}>
           {message}
         </AppText>
       </Touchable>
@@ -39,7 +39,7 @@ export function SaveFailureBanner(): ReactElement | null {
         onPress={() => copyTable(app.tape.getState().items)}
         className="max-w-[42%] justify-center px-3 py-1 active:opacity-60"
       >
-        <AppText variant="smallLabel" align="end" maxScale={1.2}>
+        <AppText variant="smallLabel" align="end" maxScale={1.1}>
           {t("menu.copyTable")}
         </AppText>
       </Touchable>

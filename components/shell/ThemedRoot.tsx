@@ -27,9 +27,16 @@ export function ThemedRoot({
   const colorVariables = vars(
     Object.fromEntries(Object.entries(colors).map(([token, color]) => [`--color-${token}`, color])),
   );
+  // React Native Web resolves `start` and `end` from `dir`. Native views use the style.
+  const webDirectionProps = { dir: direction };
   return (
     <GestureHandlerRootView style={{ flex: 1, direction, backgroundColor: colors[background] }}>
-      <View className="flex-1" pointerEvents={isInert ? "none" : "auto"} style={colorVariables}>
+      <View
+        className="flex-1"
+        pointerEvents={isInert ? "none" : "auto"}
+        style={colorVariables}
+        {...webDirectionProps}
+      >
         {children}
       </View>
     </GestureHandlerRootView>

@@ -34,7 +34,7 @@ export function SplitSheet({ total }: { total: Amount }): ReactElement {
             : totalText}
         </AppText>
       </View>
-      <View className="mt-2 flex-row items-center rounded-card bg-canvas p-1.5">
+      <View className="mt-2 flex-row items-center rounded-card bg-card-inset p-1.5">
         <IconButton
           icon="minus"
           color="accent-text"

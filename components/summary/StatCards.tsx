@@ -23,7 +23,7 @@ function StatCard({ label, value, color = "content", rowWidth }: StatCardProps):
     <View
       accessible
       aria-label={`${label}, ${value}`}
-      className="min-w-[30%] max-w-full grow items-start rounded-button bg-canvas px-3 py-2"
+      className="min-w-[30%] max-w-full grow items-start rounded-button bg-card-inset px-3 py-2"
     >
       <Overline maxScale={1.4}>{label}</Overline>
       <NumberText variant="title" color={color} maxScale={1.5} fitWidth={rowWidth - CARD_PADDING}>

@@ -14,7 +14,8 @@ import { useScreenLayout } from "@/lib/hooks/useScreenLayout";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { computeSummary } from "@/lib/tape/summary";
 import type { TotaledTape } from "@/lib/tape/totaledTape";
-import type { Amount } from "@/lib/tape/totals";
+import { type TapeTotals, getGrandTotal } from "@/lib/tape/totals";
+import { useTheme } from "@/lib/theme/ThemeContext";
 
 import { BreakdownRow } from "./BreakdownRow";
 import { BREAKDOWN_KINDS, type BreakdownKind, getBreakdown } from "./getBreakdown";
@@ -26,8 +27,8 @@ const SHEET_PADDING = 20;
 /** The total card's padding and copy button. */
 const TOTAL_CHROME_WIDTH = 68;
 
-function TotalCard({ total, width }: { total: Amount; width: number }): ReactElement {
-  const { t, formatAmount } = useLocalization();
+function TotalCard({ totals, width }: { totals: TapeTotals; width: number }): ReactElement {
+  const { t, formatTotal } = useLocalization();
   const { closeModal } = useModal();
   const { copyAmount } = useCopyActions();
   return (
@@ -37,7 +38,7 @@ function TotalCard({ total, width }: { total: Amount; width: number }): ReactEle
           {t("tape.total")}
         </Overline>
         <NumberText variant="screenTitle" fitWidth={width - TOTAL_CHROME_WIDTH}>
-          {formatAmount(total)}
+          {formatTotal(totals)}
         </NumberText>
       </View>
       <IconButton
@@ -46,7 +47,7 @@ function TotalCard({ total, width }: { total: Amount; width: number }): ReactEle
         label={t("summary.copyTotal")}
         onPress={() => {
           closeModal();
-          void copyAmount(total);
+          void copyAmount(getGrandTotal(totals));
         }}
       />
     </View>
@@ -63,7 +64,10 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
   const localization = useLocalization();
   const { t } = localization;
   const { showModal } = useModal();
-  const width = useScreenLayout().sheetWidth - 2 * SHEET_PADDING;
+  const { sheetWidth, isCompact } = useScreenLayout();
+  const width = sheetWidth - 2 * SHEET_PADDING;
+  // On a short screen or under large text, a fixed footer would leave too little room to scroll.
+  const hasFixedTools = !useTheme().hasLargeText && !isCompact;
   const [kind, setKind] = useState<BreakdownKind>("ranked");
   const summary = computeSummary(tape);
   const entries = getBreakdown(localization, tape, summary.ranking, kind);
@@ -72,26 +76,7 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
     0,
   );
 
-  const header = (
-    <View className="gap-2">
-      <TotalCard total={summary.total} width={width} />
-      <StatCards summary={summary} width={width} />
-      {entries.length === 0 ? (
-        <AppText color="content-subtle" align="center" style={{ padding: 16 }}>
-          {t("summary.empty")}
-        </AppText>
-      ) : (
-        <SegmentedControl
-          label={t("summary.breakdown")}
-          segments={BREAKDOWN_KINDS.map((value) => ({ value, text: t(`summary.${value}`) }))}
-          value={kind}
-          onChange={setKind}
-        />
-      )}
-    </View>
-  );
-
-  const tools = (
+  const tools = entries.length > 0 && (
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="tinted"
@@ -110,8 +95,28 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
     </View>
   );
 
+  const header = (
+    <View className="gap-2">
+      <TotalCard totals={tape.totals} width={width} />
+      <StatCards summary={summary} width={width} />
+      {!hasFixedTools && tools}
+      {entries.length === 0 ? (
+        <AppText color="content-subtle" align="center" style={{ padding: 16 }}>
+          {t("summary.empty")}
+        </AppText>
+      ) : (
+        <SegmentedControl
+          label={t("summary.breakdown")}
+          segments={BREAKDOWN_KINDS.map((value) => ({ value, text: t(`summary.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+    </View>
+  );
+
   return (
-    <Sheet isList header={t("summary.title")} footer={entries.length > 0 && tools}>
+    <Sheet isList header={t("summary.title")} footer={hasFixedTools && tools}>
       <FlatList
         data={entries}
         windowSize={5}

@@ -35,11 +35,10 @@ function describeRankedItem(
   const label = item.note ?? t("item.line", { lineNumber });
   const difference = subtractAmounts(amount, lowest);
   if (difference.value === "0") return { label, detail: t("summary.lowest"), isLowest: true };
-  const differenceText = formatInlineAmount(difference);
   return {
     label,
-    detail: `+${differenceText}`,
-    spokenDetail: t("summary.aboveLowest", { amount: differenceText }),
+    detail: formatInlineAmount(difference, "+"),
+    spokenDetail: t("summary.aboveLowest", { amount: formatInlineAmount(difference) }),
   };
 }
 

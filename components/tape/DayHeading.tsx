@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { NumberText } from "@/components/ui/NumberText";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { getDayDate } from "@/lib/tape/days";
-import { type TapeTotals, getGrandTotal } from "@/lib/tape/totals";
+import type { TapeTotals } from "@/lib/tape/totals";
 
 import { DashedRule } from "./DashedRule";
 
@@ -17,9 +17,9 @@ interface DayHeadingProps {
 
 /** A day's date and subtotal, on a tape that spans several days. */
 export function DayHeading({ dayKey, totals, width }: DayHeadingProps): ReactElement {
-  const { t, formatDate, formatAmount } = useLocalization();
+  const { t, formatDate, formatTotal } = useLocalization();
   const date = formatDate(getDayDate(dayKey), "date");
-  const total = formatAmount(getGrandTotal(totals));
+  const total = formatTotal(totals);
   return (
     <View>
       <DashedRule />

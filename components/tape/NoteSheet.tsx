@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { ScrollView } from "react-native";
+import { FlatList } from "react-native";
 
 import { FormSheet } from "@/components/modals/FormSheet";
 import { useModal } from "@/components/modals/ModalContext";
@@ -15,7 +15,7 @@ import { ItemHeader } from "./ItemHeader";
 /** Edits an item's note. Tapping a suggestion saves it at once. */
 export function NoteSheet({ item }: { item: TapeItem }): ReactElement {
   const app = useAppState();
-  const { t } = useLocalization();
+  const { t, direction } = useLocalization();
   const { closeModal } = useModal();
   const [noteUsage, setNoteUsage] = useState<readonly NoteUsage[]>([]);
 
@@ -29,24 +29,26 @@ export function NoteSheet({ item }: { item: TapeItem }): ReactElement {
     // An unchanged note does not filter, so that relabeling a line is two taps too.
     const suggestions = suggestNotes(noteUsage, text === item.note ? "" : text);
     return (
-      <ScrollView
+      // Android's scroll view is always left-to-right here, so `inverted` mirrors the list.
+      <FlatList
         horizontal
+        inverted={direction === "rtl"}
+        data={suggestions}
+        keyExtractor={(note) => note}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        className="-mx-5"
-        contentContainerClassName="min-h-11 gap-2 px-5"
-      >
-        {suggestions.map((note) => (
+        style={{ direction: "ltr", marginHorizontal: -20 }}
+        contentContainerStyle={{ minHeight: 44, gap: 8, paddingHorizontal: 20 }}
+        renderItem={({ item: note }) => (
           <Chip
-            key={note}
             label={note}
             onPress={() => {
               setItemNote(app, item.id, note);
               closeModal();
             }}
           />
-        ))}
-      </ScrollView>
+        )}
+      />
     );
   }
 

@@ -6,7 +6,7 @@ import { NumberText } from "@/components/ui/NumberText";
 import { Overline } from "@/components/ui/Overline";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
-import { type TapeTotals, getGrandTotal } from "@/lib/tape/totals";
+import type { TapeTotals } from "@/lib/tape/totals";
 import { TEXT_VARIANTS, estimateNumberWidth } from "@/lib/theme/typography";
 
 interface TotalProps {
@@ -15,14 +15,15 @@ interface TotalProps {
   onPress(): void;
 }
 
-/** The width that the label and the counts keep beside the total. */
-const LABEL_WIDTH = 140;
+/** The average width of a character of the counts, which stay on one line beside the total. */
+const COUNTS_CHARACTER_WIDTH = 7;
+const MIN_LABEL_WIDTH = 80;
 /** A total that would shrink below this part of its size moves to its own line. */
 const MIN_SHRINK_RATIO = 0.6;
 
 function useTotalText(totals: TapeTotals): { total: string; counts: string; label: string } {
-  const { t, formatAmount, formatItemCounts } = useLocalization();
-  const total = formatAmount(getGrandTotal(totals));
+  const { t, formatTotal, formatItemCounts } = useLocalization();
+  const total = formatTotal(totals);
   const counts = formatItemCounts(totals);
   return { total, counts, label: t("tape.totalLabel", { total, counts }) };
 }
@@ -31,7 +32,8 @@ function useTotalText(totals: TapeTotals): { total: string; counts: string; labe
 export function TotalBar({ totals, width, onPress }: TotalProps): ReactElement {
   const { t } = useLocalization();
   const { total, counts, label } = useTotalText(totals);
-  const inlineWidth = width - LABEL_WIDTH * useTextScale("note", 1.3);
+  const labelWidth = Math.max(MIN_LABEL_WIDTH, counts.length * COUNTS_CHARACTER_WIDTH);
+  const inlineWidth = width - labelWidth * useTextScale("note", 1.3);
   const naturalWidth = estimateNumberWidth(total) * TEXT_VARIANTS.total.fontSize;
   const isStacked = naturalWidth * MIN_SHRINK_RATIO > inlineWidth;
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
-import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import type { ColorToken } from "@/lib/theme/palette";
 import { useTheme } from "@/lib/theme/ThemeContext";
 import { TEXT_VARIANTS, type TextVariant } from "@/lib/theme/typography";
@@ -31,7 +30,6 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const { direction } = useLocalization();
   const scale = useTextScale(variant, maxScale);
   const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
@@ -45,7 +43,6 @@ export function AppText({
           color: colors[color],
           textAlign: align,
           textDecorationLine: isStruck ? "line-through" : "none",
-          writingDirection: direction,
           flexShrink: 1,
         },
         style,

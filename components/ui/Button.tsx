@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { useTheme } from "@/lib/theme/ThemeContext";
-
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -46,16 +44,15 @@ export function Button({
   );
 }
 
-const STACKING_FONT_SCALE = 1.3;
-
-/** Two equal-width buttons, which stack under large text. */
+/** Two equal-width buttons, which stack, the second on top, if a label needs more than half. */
 export function ButtonRow({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
-  const isStacked = useTheme().fontScale > STACKING_FONT_SCALE;
-  const cellClassName = isStacked ? "" : "flex-1";
   return (
-    <View className={isStacked ? "flex-col-reverse gap-2" : "flex-row gap-3"}>
-      <View className={cellClassName}>{children[0]}</View>
-      <View className={cellClassName}>{children[1]}</View>
+    <View className="-m-1 flex-row flex-wrap-reverse">
+      {children.map((button, index) => (
+        <View key={index} className="min-w-[49%] max-w-full grow p-1">
+          {button}
+        </View>
+      ))}
     </View>
   );
 }

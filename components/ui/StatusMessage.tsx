@@ -34,12 +34,12 @@ export function StatusMessage({
         {icon && <IconTile icon={icon} isLarge isDanger={isError} />}
         <View className="gap-1">
           {title && (
-            <AppText role="heading" variant="title" align="center">
+            <AppText role="heading" variant="title" align="center" maxScale={1.5}>
               {title}
             </AppText>
           )}
           {message && (
-            <AppText color="content-subtle" align="center">
+            <AppText color="content-subtle" align="center" maxScale={1.6}>
               {message}
             </AppText>
           )}

@@ -14,7 +14,7 @@ export function TextField({
 }: TextInputProps & { label: string }): ReactElement {
   const { colors, scheme } = useTheme();
   const { direction } = useLocalization();
-  const scale = useTextScale("option");
+  const scale = useTextScale("option", 1.5);
   const { fontFamily, fontSize } = TEXT_VARIANTS.option;
   return (
     <TextInput

@@ -5,7 +5,7 @@ import { getNumberLocale } from "@/lib/numbers/getNumberLocale";
 import type { DisplayOptions } from "@/lib/numbers/types";
 import type { Language } from "@/lib/settings/languages";
 import type { Settings } from "@/lib/settings/settings";
-import type { Amount, TapeTotals } from "@/lib/tape/totals";
+import { type Amount, type TapeTotals, getGrandTotal } from "@/lib/tape/totals";
 import { DEFAULT_TITLE } from "@/lib/tape/types";
 
 import { CATALOGS } from "./catalog";
@@ -27,13 +27,18 @@ export interface Localization {
   t: Translate;
   formatAmount(amount: Amount): string;
   /** Formats an amount for use inside a sentence, where it stays left-to-right. */
-  formatInlineAmount(amount: Amount): string;
+  formatInlineAmount(amount: Amount, prefix?: string): string;
+  /** A total with no included item is "0" at every precision. */
+  formatTotal(totals: TapeTotals): string;
   formatCount(count: number): string;
   /** Returns "7 items · 2 excluded". */
   formatItemCounts(totals: TapeTotals): string;
   formatDate: FormatDate;
   formatTitle(title: string): string;
 }
+
+/** The default pattern also opens at "%{", which breaks the Turkish "%{{percentage}}". */
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
 
 export function createLocalization(
   settings: Pick<Settings, "language" | "numberFormat" | "precision">,
@@ -50,7 +55,10 @@ export function createLocalization(
   const direction = language === "ar" ? "rtl" : "ltr";
 
   const { translations, getPluralCategory } = CATALOGS[language];
-  const i18n = new I18n({ [language]: translations }, { locale: language });
+  const i18n = new I18n(
+    { [language]: translations },
+    { locale: language, placeholder: PLACEHOLDER_PATTERN },
+  );
   i18n.pluralization.register(language, (_i18n, count) => [getPluralCategory(count), "other"]);
 
   const formatAmount = ({ value, minFractionDigits }: Amount): string =>
@@ -69,9 +77,13 @@ export function createLocalization(
     display,
     t,
     formatAmount,
-    formatInlineAmount: (amount) =>
+    formatInlineAmount: (amount, prefix = "") => {
+      const text = prefix + formatAmount(amount);
       // U+2066 and U+2069 enclose a left-to-right isolate.
-      direction === "rtl" ? `\u2066${formatAmount(amount)}\u2069` : formatAmount(amount),
+      return direction === "rtl" ? `\u2066${text}\u2069` : text;
+    },
+    formatTotal: (totals) =>
+      totals.itemCount === totals.excludedCount ? "0" : formatAmount(getGrandTotal(totals)),
     formatCount,
     formatItemCounts: ({ itemCount, excludedCount }) => {
       const items = t("tape.itemCount", { count: itemCount });

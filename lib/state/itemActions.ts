@@ -59,7 +59,7 @@ export function setItemExcluded(app: AppState, itemId: string, excluded: boolean
 
 /** Sets the note to the trimmed `text`. An empty text removes the note. */
 export function setItemNote(app: AppState, itemId: string, text: string): void {
-  const note = truncateCodePoints(normalizeLabel(text), MAX_NOTE_LENGTH);
+  const note = truncateCodePoints(normalizeLabel(text), MAX_NOTE_LENGTH).trimEnd();
   updateItem(app, "note", itemId, { note: note === "" ? null : note });
 }
 

@@ -120,6 +120,7 @@ export async function renameSession(
   sessionId: string,
   title: string,
 ): Promise<WriteOutcome> {
+  if (app.tape.getState().isLocked) return "ignored";
   let outcome: WriteOutcome = "done";
   if (sessionId === app.tape.getState().session.id) {
     renameActiveSession(app, title);

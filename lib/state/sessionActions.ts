@@ -7,7 +7,8 @@ import type { AppState } from "./types";
 
 /** Returns `session` with the trimmed `text` as title. An empty text gives the default title. */
 export function retitleSession(app: AppState, session: Session, text: string): Session {
-  const title = truncateCodePoints(normalizeLabel(text), MAX_TITLE_LENGTH) || DEFAULT_TITLE;
+  const title =
+    truncateCodePoints(normalizeLabel(text), MAX_TITLE_LENGTH).trimEnd() || DEFAULT_TITLE;
   return title === session.title ? session : { ...session, title, updatedAt: app.getTimestamp() };
 }
 

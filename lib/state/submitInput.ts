@@ -15,6 +15,7 @@ export type SubmitOutcome =
 
 /** Offers to exclude the included items whose results `input` reused, as they now count twice. */
 function offerToExcludeSources(app: AppState, input: InputState, editedItemId?: string): void {
+  if (editedItemId && findItem(app, editedItemId)?.item.excluded) return;
   const sources = [...new Set(getReusedItemIds(input))]
     .filter((itemId) => itemId !== editedItemId)
     .flatMap((itemId) => findItem(app, itemId) ?? [])

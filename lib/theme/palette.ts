@@ -4,6 +4,7 @@ const NEUTRAL_COLORS = {
   light: {
     canvas: "#F5F5F4",
     card: "#FFFFFF",
+    "card-inset": "#F5F5F4",
     control: "#EAE9E7",
     divider: "#E4E4E7",
     content: "#111113",
@@ -20,6 +21,7 @@ const NEUTRAL_COLORS = {
   dark: {
     canvas: "#000000",
     card: "#1C1C1E",
+    "card-inset": "#2A2A2C",
     control: "#2C2C2E",
     divider: "#38383A",
     content: "#FFFFFF",

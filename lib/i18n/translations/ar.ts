@@ -267,7 +267,7 @@ export const ar: Translations = {
     tip: "إكرامية",
     discount: "خصم",
     label: "النسبة المئوية من الإجمالي",
-    note: "\u200f{{label}} {{percentage}}%",
+    note: "{{label}} {{percentage}}%",
     newTotal: "الإجمالي الجديد",
     add: "إضافة سطر",
   },
