@@ -55,26 +55,33 @@ function reduceDegrees(angle: Value): ReducedAngle {
 }
 
 function reduceRadians(angle: Value): ReducedAngle {
+  // The bound saves a huge angle the division that its exact exponent takes.
+  const maxExponent = angle.numerator.e - angle.denominator.e;
+  if (maxExponent > SMALL_ANGLE_EXPONENT) return reduceLargeRadians(angle, maxExponent);
   const decimal = convertToDecimal(angle);
+  if (decimal.e >= SMALL_ANGLE_EXPONENT) return reduceLargeRadians(angle, decimal.e);
   if (decimal.lessThan(Math.PI / 4)) {
     return { quadrant: 0, offset: createValue(decimal, getFunctionDigits(angle)) };
   }
   const { multiple, remainder } = splitAtNearestInteger(divideByHalfPi(angle, decimal.e));
-
-  const isMultiple =
-    decimal.e < SMALL_ANGLE_EXPONENT
-      ? equalsMultipleTo15Digits(createValue(decimal, angle.reliableDigits), multiple)
-      : angle.reliableDigits <= DOUBLE_DIGITS && getExponent(remainder) < RESIDUE_EXPONENT;
+  const isMultiple = equalsMultipleTo15Digits(createValue(decimal, angle.reliableDigits), multiple);
   return createReducedAngle(angle, multiple, isMultiple ? ZERO : remainder);
 }
 
-/** Works at the least sufficient precision. `exponent` is that of the leading digit of `angle`. */
-function divideByHalfPi({ numerator, denominator }: Value, exponent: number): Value {
+function reduceLargeRadians(angle: Value, maxExponent: number): ReducedAngle {
+  const { multiple, remainder } = splitAtNearestInteger(divideByHalfPi(angle, maxExponent));
+  const isMultiple =
+    angle.reliableDigits <= DOUBLE_DIGITS && getExponent(remainder) < RESIDUE_EXPONENT;
+  return createReducedAngle(angle, multiple, isMultiple ? ZERO : remainder);
+}
+
+/** Works at the least sufficient precision. `maxExponent` bounds the exponent of the angle. */
+function divideByHalfPi({ numerator, denominator }: Value, maxExponent: number): Value {
   // The integer part uses up digits, and a literal close to a multiple cancels as many as it has.
   const canBeLiteral =
     denominator === UNIT_DENOMINATOR && numerator.precision() <= MAX_EXPRESSION_LENGTH;
   const cancelledDigits = canBeLiteral ? numerator.precision() : RESULT_DIGITS;
-  const precision = exponent + cancelledDigits + REDUCTION_GUARD_DIGITS;
+  const precision = maxExponent + cancelledDigits + REDUCTION_GUARD_DIGITS;
   VariableDecimal.set({ precision });
   const product = VariableDecimal.mul(
     TWO_OVER_PI.toSignificantDigits(precision),
