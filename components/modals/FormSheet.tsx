@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { type TextInputProps, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -46,6 +46,7 @@ export function FormSheet({
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isSubmittingRef = useRef(false);
   const length = countCodePoints(normalizeLabel(text));
   const isTooLong = maxLength !== undefined && length > maxLength;
   const error = isTooLong ? t("form.tooLong", { maxLength }) : submitError;
@@ -59,8 +60,11 @@ export function FormSheet({
   }
 
   async function submitText(): Promise<void> {
-    if (isTooLong) return;
+    if (isTooLong || isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
     const message = await onSubmit(text);
+    // After a success the flag stays set, so that a double tap submits once.
+    isSubmittingRef.current = message === null;
     setSubmitError(message);
     if (message === null) closeModal();
   }

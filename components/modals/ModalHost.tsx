@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
-import { type HostInstance, KeyboardAvoidingView, Modal, Pressable } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemedRoot } from "@/components/shell/ThemedRoot";
@@ -13,7 +13,6 @@ interface ModalState {
   content: ReactElement | null;
   contentKey: number;
   isOpen: boolean;
-  trigger: HostInstance | null;
 }
 
 /** The screen behind a modal can take the screen reader's focus only after the fade. */
@@ -24,14 +23,14 @@ const FOCUS_RETURN_DELAY_MS = 400;
  * presented while another is being dismissed.
  */
 export function ModalHost({ children }: { children: ReactNode }): ReactElement {
-  const [{ content, contentKey, isOpen, trigger }, setState] = useState<ModalState>({
+  const [{ content, contentKey, isOpen }, setState] = useState<ModalState>({
     content: null,
     contentKey: 0,
     isOpen: false,
-    trigger: null,
   });
   // The keyboard covers the bottom inset, so a sheet's padding for it can go under the keyboard.
   const keyboardOffset = Math.min(0, SCREEN_MARGIN - useSafeAreaInsets().bottom);
+  const focusTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const interceptorRef = useRef<(() => void) | null>(null);
 
   const [controls] = useState<ModalControls>(() => {
@@ -42,7 +41,6 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
           content: nextContent,
           contentKey: state.contentKey + 1,
           isOpen: true,
-          trigger: state.isOpen ? state.trigger : getLastActivatedElement(),
         })),
       closeModal,
       dismissModal: () => (interceptorRef.current ?? closeModal)(),
@@ -52,11 +50,15 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
     };
   });
 
+  // Swapping the content leaves `isOpen` true, so the focus returns to the first trigger.
   useEffect(() => {
-    if (isOpen || !trigger) return;
-    const timer = setTimeout(() => focusElement(trigger), FOCUS_RETURN_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, trigger]);
+    if (!isOpen) return;
+    clearTimeout(focusTimerRef.current);
+    const trigger = getLastActivatedElement();
+    return () => {
+      focusTimerRef.current = setTimeout(() => focusElement(trigger), FOCUS_RETURN_DELAY_MS);
+    };
+  }, [isOpen]);
 
   return (
     <ModalContext value={controls}>

@@ -111,7 +111,10 @@ export function ListPreviewSheet({ rows }: { rows: readonly PastedRow[] }): Reac
         ItemSeparatorComponent={DashedRule}
         renderItem={({ item: row }) =>
           row.kind === "item" ? (
-            <View accessible aria-label={describeLine(localization, row.line, row.lineNumber)}>
+            <View
+              accessible
+              aria-label={describeLine(localization, row.line, row.lineNumber, roundsToCents)}
+            >
               <LineContent
                 line={row.line}
                 lineNumber={row.lineNumber}

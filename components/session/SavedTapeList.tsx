@@ -40,7 +40,7 @@ const SavedTapeRow = memo(function SavedTapeRow({
     showModal(<ItemMenu item={item} lineNumber={lineNumber} actions={actions} />);
   return (
     <Touchable
-      label={describeLine(localization, item, lineNumber)}
+      label={describeLine(localization, item, lineNumber, roundsToCents)}
       aria-selected={isMatch}
       actions={actions}
       onPress={showMenu}

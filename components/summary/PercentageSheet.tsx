@@ -61,8 +61,6 @@ export function PercentageSheet({ tape }: { tape: TotaledTape }): ReactElement {
   }
 
   function addLine(text: string): string | null {
-    // The second tap of a double tap finds the tape changed.
-    if (app.tape.getState().items !== tape.items) return null;
     const draft = draftLine(text);
     if (!draft.ok) return draft.message;
     const isAdded = appendLines(app, "add", [{ ...draft.line, createdAt: app.getTimestamp() }]);

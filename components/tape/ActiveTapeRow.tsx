@@ -79,7 +79,7 @@ export const ActiveTapeRow = memo(function ActiveTapeRow({
         onToggle={() => setItemExcluded(app, item.id, !item.excluded)}
       >
         <Touchable
-          label={describeLine(localization, item, lineNumber)}
+          label={describeLine(localization, item, lineNumber, roundsToCents)}
           accessibilityHint={localization.t("item.useResult")}
           aria-selected={isEdited}
           actions={actions}

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from "react";
 import {
   type GestureResponderEvent,
   type HostInstance,
+  Platform,
   Pressable,
   type PressableProps,
 } from "react-native";
@@ -22,21 +23,40 @@ interface TouchableProps extends Omit<PressableProps, "onPress" | "onLongPress">
 }
 
 const LONG_PRESS_DELAY_MS = 400;
+const MAX_PRESS_TRAVEL = 12;
 
 /** The base of every control except the keys. A label is required. */
 export function Touchable({
   label,
   onPress,
+  onPressIn,
   onLongPress,
   actions,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const elementRef = useRef<HostInstance>(null);
   const isLongPressRef = useRef(false);
+  const pressStartXRef = useRef<number>(undefined);
 
   function activate(handler: (() => void) | undefined): void {
     setLastActivatedElement(elementRef.current);
     handler?.();
+  }
+
+  function handlePressIn(event: GestureResponderEvent): void {
+    pressStartXRef.current = event.nativeEvent.pageX;
+    onPressIn?.(event);
+  }
+
+  /** A browser reports a click after a mouse drag too, which a swipe has already handled. */
+  function handlePress(event: GestureResponderEvent): void {
+    const startX = pressStartXRef.current;
+    pressStartXRef.current = undefined;
+    const isMouseDrag =
+      Platform.OS === "web" &&
+      startX !== undefined &&
+      Math.abs(event.nativeEvent.pageX - startX) > MAX_PRESS_TRAVEL;
+    if (!isMouseDrag) activate(onPress);
   }
 
   function handleLongPress(): void {
@@ -56,7 +76,8 @@ export function Touchable({
       role="button"
       aria-label={label}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={() => activate(onPress)}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
       onLongPress={onLongPress && handleLongPress}
       onTouchEnd={handleTouchEnd}
       accessibilityActions={actions?.map((action) => ({ name: action.label, label: action.label }))}

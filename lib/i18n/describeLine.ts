@@ -1,6 +1,6 @@
 import { describeExpression } from "@/lib/calculator/display/describeExpression";
 import { hasTrigonometry } from "@/lib/calculator/display/hasTrigonometry";
-import { getLineAmount } from "@/lib/tape/totals";
+import { getLineAmount, getRoundingEffect } from "@/lib/tape/totals";
 import type { TapeLine } from "@/lib/tape/types";
 
 import type { Localization } from "./createLocalization";
@@ -22,13 +22,16 @@ export function describeLine(
   localization: Localization,
   line: TapeLine,
   lineNumber: number,
+  roundsToCents = false,
 ): string {
-  const { t } = localization;
+  const { t, formatAmount } = localization;
+  const roundedAmount = getRoundingEffect(line, roundsToCents);
   return [
     t("item.line", { lineNumber }),
     line.note,
     describeCalculation(localization, line),
     hasTrigonometry(line.expression) && t(`angle.${line.angleUnit}`),
+    roundedAmount && t("item.countsAs", { amount: formatAmount(roundedAmount) }),
     line.excluded && t("item.excluded"),
   ]
     .filter(Boolean)
