@@ -1,7 +1,7 @@
 // This import also mocks the native parts of gesture-handler, Reanimated and worklets.
 import "expo-router/testing-library";
 
-import { Platform, Pressable, Share } from "react-native";
+import { Platform, Pressable, Share, useColorScheme } from "react-native";
 import { useStore } from "zustand";
 
 import { device, resetDevice } from "@/test/support/device";
@@ -15,6 +15,7 @@ const mockClipboard = {
   isPasteButtonAvailable: Platform.OS === "ios",
   ClipboardPasteButton: ({ onPress }) => (
     <Pressable
+      testID="system-paste-button"
       role="button"
       aria-label="Paste"
       onPress={() => onPress({ type: "text", text: device.getState().clipboardText })}
@@ -43,17 +44,12 @@ jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: 
 // Screen tests provide a MemoryStore, so nothing calls this module.
 jest.mock("expo-sqlite", () => ({}));
 
-// The preset's useColorScheme is a constant. The real one follows the native module's events.
-jest.unmock("react-native/Libraries/Utilities/useColorScheme");
-jest.mock("react-native/Libraries/Utilities/NativeAppearance", () => ({
-  __esModule: true,
-  default: {
-    getColorScheme: () => jest.requireActual("@/test/support/device").device.getState().colorScheme,
-    setColorScheme: jest.fn(),
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-  },
-}));
+jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
+
+// The preset's mock of this hook always returns "light".
+useColorScheme.mockImplementation(function useDeviceColorScheme() {
+  return useStore(device, (state) => state.colorScheme);
+});
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2025, 2, 20, 12, 0) });

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, Dimensions } from "react-native";
+import { Dimensions } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 export const WINDOW_SIZES = {
@@ -25,13 +25,7 @@ export function setWindowSize(size, fontScale = 1) {
   Dimensions.set({ window: metrics, screen: metrics });
 }
 
-export function setSystemColorScheme(colorScheme) {
-  device.setState({ colorScheme });
-  DeviceEventEmitter.emit("appearanceChanged", { colorScheme });
-}
-
 export function resetDevice() {
   device.setState(device.getInitialState());
   setWindowSize(WINDOW_SIZES.phone);
-  setSystemColorScheme("light");
 }

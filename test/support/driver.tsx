@@ -7,7 +7,7 @@ import { StoreSourceContext } from "@/lib/state/contexts";
 
 import { device } from "./device";
 import { createMemoryStoreSource } from "./MemoryStore";
-import { getButton, getRow, getScope, queryModal } from "./screenQueries";
+import { getButton, getRow, getScope, getSwitch, queryModal } from "./screenQueries";
 import { seedStore } from "./seedStore";
 
 const KEY_NAMES = {
@@ -78,8 +78,8 @@ export async function pressButton(name) {
 }
 
 /** Presses a button twice before React renders again. */
-export async function doubleTapButton(name) {
-  const { onClick } = getButton(name).props;
+export async function doubleTap(button) {
+  const { onClick } = button.props;
   await act(async () => {
     onClick({});
     onClick({});
@@ -101,8 +101,8 @@ function getRadioGroup(label) {
     .find((element) => element.props.role === "radiogroup");
 }
 
-export async function setSwitch(name, value) {
-  await fireEvent(getScope().getByRole("switch", { name }), "valueChange", value);
+export async function setSwitch(label, value) {
+  await fireEvent(getSwitch(label), "valueChange", value);
 }
 
 export async function typeText(label, text) {

@@ -19,6 +19,18 @@ export function queryButton(name) {
   return getScope().queryByRole("button", { name });
 }
 
+/** Testing Library's role query does not recognize Android's native switch. */
+export function getSwitch(label) {
+  return getScope()
+    .getAllByLabelText(label)
+    .find((element) => element.props.accessibilityRole === "switch");
+}
+
+/** Returns the snackbar's action, whose label a key may have too. */
+export function getSnackbarButton(name) {
+  return within(screen.getByRole("alert").parent.parent).getByRole("button", { name });
+}
+
 export function getLabel(element) {
   return element.props.accessibilityLabel ?? element.props["aria-label"];
 }
