@@ -43,28 +43,32 @@ const NUMBER_PATTERN = new RegExp(
 );
 
 /** The first rule that matches at an offset wins. */
-const RULES: readonly (readonly [LexemeType, RegExp])[] = [
-  ["space", /\s+/y],
-  ["date", DATE_PATTERN],
-  ["time", /\d\d?:\d\d(?::\d\d)?(?![.,]?\d)/y],
-  ["number", NUMBER_PATTERN],
-  ["operator", /\*\*|[-+*/^−–—‐‑‒﹣×✕✖⨯∗·⋅∙÷∕⁄]|(?<=\d ):(?= \d)/y],
-  ["postfix", /[%٪!]/y],
-  ["openParenthesis", /\(/y],
-  ["closeParenthesis", /\)/y],
-  ["function", /(?:(?:arc|a)?(?:sin|cos|tan)|(?:sin|cos|tan)⁻¹|ln|log|sqrt|root) ?\(/iy],
+const RULES: readonly { type: LexemeType; pattern: RegExp }[] = [
+  { type: "space", pattern: /\s+/y },
+  { type: "date", pattern: DATE_PATTERN },
+  { type: "time", pattern: /\d\d?:\d\d(?::\d\d)?(?![.,]?\d)/y },
+  { type: "number", pattern: NUMBER_PATTERN },
+  { type: "operator", pattern: /\*\*|[-+*/^−–—‐‑‒﹣×✕✖⨯∗·⋅∙÷∕⁄]|(?<=\d ):(?= \d)/y },
+  { type: "postfix", pattern: /[%٪!]/y },
+  { type: "openParenthesis", pattern: /\(/y },
+  { type: "closeParenthesis", pattern: /\)/y },
+  {
+    type: "function",
+    pattern: /(?:(?:arc|a)?(?:sin|cos|tan)|(?:sin|cos|tan)⁻¹|ln|log|sqrt|root) ?\(/iy,
+  },
   // On its own, "pie" is a word and not π·e.
-  ["word", /(?<![^\s:])pie(?![^\s:])/y],
-  [
-    "constant",
-    /π|(?:pi|e)(?=(?:pi|e){0,8}(?:(?:a?(?:sin|cos|tan)|ln|log|sqrt|root)\(|[-\s\d+*/^%!()=−×÷π√²³¹⁰-⁻]|$))/y,
-  ],
-  ["radical", /[√∛∜]/y],
-  ["superscript", /⁻?[⁰¹²³⁴-⁹]+/y],
-  ["currency", CURRENCY_ABBREVIATION_PATTERN],
-  ["currency", CURRENCY_SIGN_PATTERN],
-  ["word", /(?:(?!π)[\p{L}\p{M}])+/uy],
-  ["other", /\.{2,}|[\ud800-\udbff][\udc00-\udfff]/y],
+  { type: "word", pattern: /(?<![^\s:])pie(?![^\s:])/y },
+  {
+    type: "constant",
+    pattern:
+      /π|(?:pi|e)(?=(?:pi|e){0,8}(?:(?:a?(?:sin|cos|tan)|ln|log|sqrt|root)\(|[-\s\d+*/^%!()=−×÷π√²³¹⁰-⁻]|$))/y,
+  },
+  { type: "radical", pattern: /[√∛∜]/y },
+  { type: "superscript", pattern: /⁻?[⁰¹²³⁴-⁹]+/y },
+  { type: "currency", pattern: CURRENCY_ABBREVIATION_PATTERN },
+  { type: "currency", pattern: CURRENCY_SIGN_PATTERN },
+  { type: "word", pattern: /(?:(?!π)[\p{L}\p{M}])+/uy },
+  { type: "other", pattern: /\.{2,}|[\ud800-\udbff][\udc00-\udfff]/y },
 ];
 /** The Latin and Cyrillic letters that are typed for a multiplication sign. */
 const TIMES_LETTER_PATTERN = /^[xXхХ]$/;
@@ -75,7 +79,7 @@ function classifyWord(word: string): LexemeType {
 }
 
 function scanLexeme(text: string, index: number): Lexeme {
-  for (const [type, pattern] of RULES) {
+  for (const { type, pattern } of RULES) {
     pattern.lastIndex = index;
     if (!pattern.test(text)) continue;
     const match = text.slice(index, pattern.lastIndex);
