@@ -15,14 +15,16 @@ module.exports = defineConfig([
   { ignores: ["**/build", "dist", "android", "ios", "**/.expo"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+    settings: {
+      "import/internal-regex": "^@/",
+      "import/resolver": { typescript: { project: "tsconfig.json" } },
+    },
     rules: {
       "import/order": [
         "error",
         {
           alphabetize: { order: "asc", caseInsensitive: true },
           groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
         },
       ],

@@ -1,7 +1,7 @@
-const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+const path = require("node:path");
 
 const rootDirectory = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);

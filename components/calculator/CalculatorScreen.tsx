@@ -15,13 +15,15 @@ import { PreviewLine } from "./PreviewLine";
 import { TopBar } from "./TopBar";
 
 export function CalculatorScreen(): ReactElement {
-  const { isSideBySide, tapeWidth } = useScreenLayout();
+  const { isSideBySide, hasTopBarAboveKeypad, tapeWidth, keypadWidth } = useScreenLayout();
   return (
     <SafeArea>
-      <View className={`flex-1 self-center ${isSideBySide ? "flex-row gap-4" : "gap-[3px]"}`}>
+      <View
+        className={`flex-1 self-center ${isSideBySide ? "flex-row gap-4" : "gap-[3px]"} ${hasTopBarAboveKeypad ? "py-3" : ""}`}
+      >
         <View className={isSideBySide ? "" : "flex-1"} style={{ width: tapeWidth }}>
           <SaveFailureBanner />
-          <TopBar />
+          {!hasTopBarAboveKeypad && <TopBar width={tapeWidth} />}
           <View className="flex-1 overflow-hidden rounded-t-card bg-card">
             <View className="flex-1">
               <ActiveTapeList />
@@ -35,7 +37,8 @@ export function CalculatorScreen(): ReactElement {
           </View>
           <SerratedEdge width={tapeWidth} />
         </View>
-        <View className="justify-end">
+        <View className={hasTopBarAboveKeypad ? "justify-between" : "justify-end"}>
+          {hasTopBarAboveKeypad && <TopBar width={keypadWidth} />}
           <Keypad />
         </View>
       </View>

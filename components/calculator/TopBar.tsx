@@ -53,23 +53,23 @@ function Toolbar(): ReactElement[] {
   ));
 }
 
-export function TopBar(): ReactElement {
+export function TopBar({ width }: { width: number }): ReactElement {
   const app = useAppState();
   const { t, formatItemCounts } = useLocalization();
   const { showModal } = useModal();
-  const { isCompact, tapeWidth } = useScreenLayout();
+  const { isCompact } = useScreenLayout();
   const totals = useStore(app.tape, (tape) => tape.totals);
   const budget = useStore(app.tape, ({ session }) => session.budget);
   const showSummary = (): void => showModal(<SummarySheet tape={app.tape.getState()} isActive />);
 
   return (
-    <View className={isCompact ? "pb-1" : "pb-2"}>
+    <View className={isCompact ? "pb-1" : "pb-2"} style={{ width }}>
       <View className="-me-2.5 flex-row items-center">
         <TitleButton subtitle={isCompact ? formatItemCounts(totals) : undefined} />
         {isCompact ? (
           <CompactTotal
             totals={totals}
-            width={tapeWidth - COMPACT_RESERVED_WIDTH}
+            width={width - COMPACT_RESERVED_WIDTH}
             onPress={showSummary}
           />
         ) : (
@@ -81,7 +81,7 @@ export function TopBar(): ReactElement {
           onPress={() => showModal(<TapeMenu />)}
         />
       </View>
-      {!isCompact && <TotalBar totals={totals} width={tapeWidth} onPress={showSummary} />}
+      {!isCompact && <TotalBar totals={totals} width={width} onPress={showSummary} />}
       {budget !== null && <BudgetBar budget={budget} totals={totals} />}
     </View>
   );

@@ -54,8 +54,13 @@ export function LoadingIndicator(): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
   return (
-    <View className="grow items-center justify-center p-4">
-      <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.accent} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      className="grow items-center justify-center p-4"
+    >
+      <ActivityIndicator size="large" color={colors.accent} />
     </View>
   );
 }

@@ -2,8 +2,8 @@ export const SCREEN_MARGIN = 16;
 export const KEY_GAP = 6;
 /** With the gap, a key of this height is a 44 pt touch target. */
 export const SMALL_KEY_HEIGHT = 38;
-export const MAX_LIST_WIDTH = 640;
-export const MAX_SHEET_WIDTH = 560;
+const MAX_LIST_WIDTH = 640;
+const MAX_SHEET_WIDTH = 560;
 
 const TABLET_WIDTH = 600;
 const MAX_CALCULATOR_WIDTH = 1120;
@@ -17,6 +17,8 @@ export interface ScreenLayout {
   isSideBySide: boolean;
   isCompact: boolean;
   hasPagedScientificKeys: boolean;
+  /** On a tablet the top bar is above the keypad, and the tape takes the full height. */
+  hasTopBarAboveKeypad: boolean;
   listWidth: number;
   sheetWidth: number;
   tapeWidth: number;
@@ -26,7 +28,7 @@ export interface ScreenLayout {
 }
 
 function getKeyHeights(height: number, isSideBySide: boolean): ScreenLayout["keyHeights"] {
-  if (isSideBySide) return { basic: 72, scientific: 72 };
+  if (isSideBySide) return { basic: 96, scientific: 84 };
   if (height >= 900) return { basic: 58, scientific: 50 };
   if (height >= 800) return { basic: 52, scientific: 45 };
   if (height >= COMPACT_HEIGHT) return { basic: 45, scientific: 40 };
@@ -44,6 +46,7 @@ export function getScreenLayout(width: number, height: number): ScreenLayout {
     isSideBySide,
     isCompact: height < COMPACT_HEIGHT,
     hasPagedScientificKeys: height < PAGED_KEYS_HEIGHT,
+    hasTopBarAboveKeypad: isSideBySide && height >= PAGED_KEYS_HEIGHT,
     listWidth: Math.min(width, MAX_LIST_WIDTH) - 2 * SCREEN_MARGIN,
     sheetWidth: Math.min(width, MAX_SHEET_WIDTH),
     tapeWidth: isSideBySide ? innerWidth - keypadWidth - SCREEN_MARGIN : innerWidth,
