@@ -8,8 +8,6 @@ import { scanText } from "./paste/scanText";
 import { MAX_PASTED_TEXT_LENGTH, type PasteResult } from "./paste/types";
 import type { NumberLocale } from "./types";
 
-export type { PasteErrorCode, PasteResult } from "./paste/types";
-
 /** Several times the longest canonical expression, to allow for spaces and grouping marks. */
 const MAX_SCANNED_LENGTH = 2000;
 

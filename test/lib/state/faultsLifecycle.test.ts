@@ -59,7 +59,8 @@ async function runOperation({ setUp, run }, fault) {
 
   driver.setFault(fault);
   const outcome = await run(fileApp);
-  const statementCount = driver.statements.length;
+  // The statements after the COMMIT reload the Archive, and their failure is not a failed write.
+  const statementCount = driver.statements.lastIndexOf("COMMIT") + 1;
   const { message } = app.snackbar.getState();
   await app.writeQueue.flush();
   driver.setFault(null);
@@ -83,6 +84,7 @@ describe.each(Object.entries({ ...SWITCHES, ...DIRECT_WRITES }))(
     }, 120_000);
 
     it("reports the failure", () => {
+      expect(runs).not.toHaveLength(0);
       for (const { fault, outcome, message } of runs) {
         expect([fault, outcome, message]).toEqual([fault, "failed", { type: "saveFailed" }]);
       }
