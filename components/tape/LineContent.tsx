@@ -10,14 +10,15 @@ import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { getLineAmount, getRoundingEffect } from "@/lib/tape/totals";
 import type { TapeLine } from "@/lib/tape/types";
 import { useTheme } from "@/lib/theme/ThemeContext";
+import { TEXT_VARIANTS, estimateTextWidth } from "@/lib/theme/typography";
 
 const LINE_NUMBER_WIDTH = 42;
 const END_PADDING = 16;
 const EQUALS_WIDTH = 16;
 /** The result moves to its own line rather than leave the text less than this. */
 const MIN_TEXT_WIDTH = 72;
-/** Half of an average character's width: text may wrap to two lines beside the result. */
-const TEXT_WIDTH_PER_CHARACTER = 4;
+/** Longer text takes the full width, with the result below it. */
+const MAX_LINES_BESIDE_RESULT = 2;
 
 interface LineResultProps {
   line: TapeLine;
@@ -73,8 +74,11 @@ export function LineContent({
   const roundedAmount = getRoundingEffect(line, roundsToCents);
   const bodyWidth = width - LINE_NUMBER_WIDTH - END_PADDING;
   const expressionText = formatExpression(line.expression, display.numberLocale);
-  const characterCount = Math.max(expressionText.length, line.note?.length ?? 0);
-  const textWidth = Math.max(MIN_TEXT_WIDTH, characterCount * TEXT_WIDTH_PER_CHARACTER) * fontScale;
+  const unwrappedWidth = Math.max(
+    estimateTextWidth(expressionText) * TEXT_VARIANTS.body.fontSize,
+    estimateTextWidth(line.note ?? "") * TEXT_VARIANTS.note.fontSize,
+  );
+  const textWidth = Math.max(MIN_TEXT_WIDTH, unwrappedWidth / MAX_LINES_BESIDE_RESULT) * fontScale;
   return (
     <View className="min-h-12 flex-row items-center py-1 pe-4">
       <LineNumber lineNumber={lineNumber} />

@@ -7,7 +7,7 @@ import { Overline } from "@/components/ui/Overline";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import type { TapeTotals } from "@/lib/tape/totals";
-import { TEXT_VARIANTS, estimateNumberWidth } from "@/lib/theme/typography";
+import { TEXT_VARIANTS, estimateNumberWidth, estimateTextWidth } from "@/lib/theme/typography";
 
 interface TotalProps {
   totals: TapeTotals;
@@ -15,8 +15,6 @@ interface TotalProps {
   onPress(): void;
 }
 
-/** The average width of a character of the counts, which stay on one line beside the total. */
-const COUNTS_CHARACTER_WIDTH = 7;
 const MIN_LABEL_WIDTH = 80;
 /** A total that would shrink below this part of its size moves to its own line. */
 const MIN_SHRINK_RATIO = 0.6;
@@ -32,7 +30,10 @@ function useTotalText(totals: TapeTotals): { total: string; counts: string; labe
 export function TotalBar({ totals, width, onPress }: TotalProps): ReactElement {
   const { t } = useLocalization();
   const { total, counts, label } = useTotalText(totals);
-  const labelWidth = Math.max(MIN_LABEL_WIDTH, counts.length * COUNTS_CHARACTER_WIDTH);
+  const labelWidth = Math.max(
+    MIN_LABEL_WIDTH,
+    estimateTextWidth(counts) * TEXT_VARIANTS.note.fontSize,
+  );
   const inlineWidth = width - labelWidth * useTextScale("note", 1.3);
   const naturalWidth = estimateNumberWidth(total) * TEXT_VARIANTS.total.fontSize;
   const isStacked = naturalWidth * MIN_SHRINK_RATIO > inlineWidth;

@@ -45,3 +45,13 @@ export function estimateNumberWidth(text: string): number {
   const wideCount = text.replace(/[.,'’\s]/g, "").length;
   return wideCount * DIGIT_WIDTH + (text.length - wideCount) * SEPARATOR_WIDTH;
 }
+
+const AVERAGE_CHARACTER_WIDTH = 0.54;
+/** Chinese, Japanese and Korean characters are 1 em wide. */
+const FULL_WIDTH_PATTERN = /[\u2e80-\ud7af]/g;
+
+/** Returns the approximate width of ordinary text at a font size of 1. */
+export function estimateTextWidth(text: string): number {
+  const narrowCount = text.replace(FULL_WIDTH_PATTERN, "").length;
+  return narrowCount * AVERAGE_CHARACTER_WIDTH + (text.length - narrowCount);
+}
