@@ -55,7 +55,7 @@ test("a shopper keeps to a budget and starts the next list from this one", async
     await app.expectLines([
       "Line 1, Milk, 3.20",
       "Line 2, Pasta, 2 times 1.89 equals 3.78",
-      "Line 3, Oranges, 0.347 times 2.99 equals 1.03753",
+      "Line 3, Oranges, 0.347 times 2.99 equals 1.03753, counts as 1.04",
       "Line 4, 12.50, excluded",
       "Line 5, Milk, 3.20",
     ]);

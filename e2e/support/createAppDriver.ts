@@ -54,6 +54,12 @@ export function createAppDriver(page, language = "en") {
     chooseFromMenu,
     previewList,
 
+    /** Also waits for the tab's URL, which is where a restart resumes. */
+    async openTab(name) {
+      await driver.openTab(name);
+      await expect(page).toHaveURL(name === "calculator" ? "/" : `/${name}`);
+    },
+
     /** Reloads the page once every change is stored. */
     async restart() {
       await waitForWrites(page);
