@@ -96,6 +96,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/withDebugInternetPermission.ts",
+    "./plugins/withFontScaleChanges.ts",
   ],
 };
 

@@ -37,7 +37,6 @@ function ArchiveList({ now }: { now: Date }): ReactElement {
       keyExtractor={(entry) => entry.session.id}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       showsVerticalScrollIndicator={false}
       windowSize={7}
       onEndReached={() => loadNextArchivePage(app)}
@@ -115,7 +114,7 @@ export function ArchiveScreen(): ReactElement {
   );
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <View className={isCompact ? "flex-row flex-wrap items-baseline gap-x-3 pb-2" : "pb-4"}>
         <ScreenTitle title={t("tabs.archive")} />
         {count > 0 && (

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { type HostInstance, StyleSheet, View } from "react-native";
+import { type HostInstance, Platform, StyleSheet, View } from "react-native";
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
@@ -38,7 +38,8 @@ const REPEAT_INTERVAL_MS = 70;
 const MAX_HOLD_MS = 60_000;
 const MAX_TOUCH_TRAVEL = 24;
 const PRESSED_OPACITY = 0.14;
-const SCREEN_READER_ACTIONS = [{ name: "activate" }];
+/** TalkBack's double tap is this action. VoiceOver would list it, and has its own event. */
+const SCREEN_READER_ACTIONS = Platform.select({ android: [{ name: "activate" }] });
 
 /**
  * One key, whose touch area includes half of the gap around it. It uses a gesture because
@@ -82,11 +83,20 @@ export function Key({
     runOnJS: true,
     enabled: !disabled,
     maxDuration: MAX_HOLD_MS,
-    maxDistance: MAX_TOUCH_TRAVEL,
+    // Without this, iOS waits after two overlapping touches and ignores the next one.
+    maxDelay: 0,
+    // A release key yields to a scroll. The others have acted already, and stay held.
+    maxDistance: trigger === "release" ? MAX_TOUCH_TRAVEL : undefined,
+    shouldCancelWhenOutside: trigger === "release",
+    cancelsJSResponder: false,
     onBegin: () => {
       overlayOpacity.set(PRESSED_OPACITY);
       if (trigger !== "release") activateKey();
       if (trigger === "repeat") scheduleRepeat(REPEAT_DELAY_MS);
+    },
+    // A second thumb on a key that is still held begins no new gesture.
+    onTouchesDown: ({ numberOfTouches }) => {
+      if (numberOfTouches > 1 && trigger !== "release") activateKey();
     },
     onActivate: () => {
       if (trigger === "release") activateKey();
@@ -109,6 +119,7 @@ export function Key({
         aria-disabled={disabled}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={activateKey}
+        onAccessibilityTap={activateKey}
         // A browser follows a touch with a click, which would land on a sheet that the key opened.
         onTouchEnd={(event) => event.preventDefault()}
         style={{ flex: columnSpan }}

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { type TextInputProps, View } from "react-native";
+import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } from "react";
+import { Platform, type TextInputInstance, type TextInputProps, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button, ButtonRow } from "@/components/ui/Button";
@@ -8,9 +8,10 @@ import { TextField } from "@/components/ui/TextField";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useScreenLayout } from "@/lib/hooks/useScreenLayout";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
+import { localizeTypedSeparator } from "@/lib/numbers/localizeTypedSeparator";
 import { countCodePoints, normalizeLabel } from "@/lib/tape/text";
 
-import { useDismissInterceptor, useModal } from "./ModalContext";
+import { ModalPresentedContext, useDismissInterceptor, useModal } from "./ModalContext";
 import { Sheet } from "./Sheet";
 
 interface FormSheetProps {
@@ -40,18 +41,34 @@ export function FormSheet({
   children,
   renderBelowField,
 }: FormSheetProps): ReactElement {
-  const { t } = useLocalization();
+  const { t, display } = useLocalization();
   const { closeModal } = useModal();
   const { isCompact } = useScreenLayout();
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isPresented = use(ModalPresentedContext);
+  const fieldRef = useRef<TextInputInstance>(null);
   const isSubmittingRef = useRef(false);
   const length = countCodePoints(normalizeLabel(text));
   const isTooLong = maxLength !== undefined && length > maxLength;
   const error = isTooLong ? t("form.tooLong", { maxLength }) : submitError;
   useAnnouncement(isConfirmingDiscard ? t("form.discardQuestion") : error);
   useDismissInterceptor(text === initialText ? null : () => setIsConfirmingDiscard(true));
+
+  // Unlike `autoFocus`, this applies `selectTextOnFocus` on iOS.
+  useEffect(() => {
+    if (isPresented) fieldRef.current?.focus();
+  }, [isPresented]);
+
+  /** iOS's decimal pad has only the separator of the device's region, which may not be the app's. */
+  function handleTyping(nextText: string): void {
+    const hasDeviceSeparator = Platform.OS === "ios" && inputProps?.keyboardType === "decimal-pad";
+    const { decimalSeparator } = display.numberLocale;
+    changeText(
+      hasDeviceSeparator ? localizeTypedSeparator(text, nextText, decimalSeparator) : nextText,
+    );
+  }
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -87,7 +104,7 @@ export function FormSheet({
   return (
     <Sheet header={header} footer={!isCompact && buttons}>
       <View className="gap-2">
-        {children}
+        {!isCompact && children}
         <View className="mt-1 flex-row items-end justify-between gap-3">
           <AppText aria-hidden variant="smallLabel" color="content-subtle">
             {label}
@@ -106,12 +123,12 @@ export function FormSheet({
           className={`flex-row rounded-button border-[1.5px] bg-card-inset px-3.5 ${error ? "border-danger" : "border-accent"}`}
         >
           <TextField
-            autoFocus
+            ref={fieldRef}
             label={label}
             value={text}
             returnKeyType="done"
             submitBehavior="submit"
-            onChangeText={changeText}
+            onChangeText={handleTyping}
             onSubmitEditing={submitText}
             {...inputProps}
           />
@@ -121,8 +138,9 @@ export function FormSheet({
             {error}
           </AppText>
         )}
+        {/* On a short screen the field comes first and the buttons scroll, to clear the keyboard. */}
+        {isCompact && children}
         {renderBelowField?.(text, changeText)}
-        {/* Above the keyboard of a short screen, fixed buttons would leave no room for the field. */}
         {isCompact && buttons}
       </View>
     </Sheet>

@@ -11,6 +11,9 @@ export interface ModalControls {
 
 export const ModalContext = createContext<ModalControls | null>(null);
 
+/** Whether the native modal is on screen. A field that takes focus earlier gets no keyboard. */
+export const ModalPresentedContext = createContext(false);
+
 export function useModal(): ModalControls {
   const controls = use(ModalContext);
   if (!controls) throw new Error("useModal requires a ModalHost ancestor");

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, Modal, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -6,7 +6,7 @@ import { ThemedRoot } from "@/components/shell/ThemedRoot";
 import { focusElement, getLastActivatedElement } from "@/lib/platform/screenReader";
 import { SCREEN_MARGIN } from "@/lib/theme/layout";
 
-import { ModalContext, type ModalControls } from "./ModalContext";
+import { ModalContext, type ModalControls, ModalPresentedContext } from "./ModalContext";
 
 interface ModalState {
   /** Kept after closing, so that it stays drawn during the fade. */
@@ -30,6 +30,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   });
   // The keyboard covers the bottom inset, so a sheet's padding for it can go under the keyboard.
   const keyboardOffset = Math.min(0, SCREEN_MARGIN - useSafeAreaInsets().bottom);
+  const [isPresented, setIsPresented] = useState(false);
   const focusTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const interceptorRef = useRef<(() => void) | null>(null);
 
@@ -56,6 +57,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
     clearTimeout(focusTimerRef.current);
     const trigger = getLastActivatedElement();
     return () => {
+      setIsPresented(false);
       focusTimerRef.current = setTimeout(() => focusElement(trigger), FOCUS_RETURN_DELAY_MS);
     };
   }, [isOpen]);
@@ -70,6 +72,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
         navigationBarTranslucent
         animationType="fade"
         supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+        onShow={() => setIsPresented(true)}
         onRequestClose={controls.dismissModal}
       >
         {/* A closing modal ignores touches, so the second tap of a double tap does nothing. */}
@@ -87,7 +90,9 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
             pointerEvents="box-none"
             style={{ flex: 1 }}
           >
-            <Fragment key={contentKey}>{content}</Fragment>
+            <ModalPresentedContext key={contentKey} value={isPresented}>
+              {content}
+            </ModalPresentedContext>
           </KeyboardAvoidingView>
         </ThemedRoot>
       </Modal>

@@ -13,6 +13,9 @@ export function PasteButton({ onPaste }: { onPaste(text: string): void }): React
   const { colors } = useTheme();
   const [fittingHeight, setFittingHeight] = useState(0);
 
+  // A denied read is reported like an empty clipboard, as iOS does.
+  const pasteClipboard = (): Promise<void> => getStringAsync().then(onPaste, () => onPaste(""));
+
   if (isPasteButtonAvailable) {
     return (
       <ClipboardPasteButton
@@ -22,12 +25,11 @@ export function PasteButton({ onPaste }: { onPaste(text: string): void }): React
         cornerStyle="large"
         style={{ height: Math.max(BUTTON_HEIGHT, fittingHeight) }}
         onFittingSizeChange={({ height }) => setFittingHeight(height)}
-        onPress={(data) => onPaste(data.type === "text" ? data.text : "")}
+        // Cells copied from a spreadsheet app arrive as an image, although they have text too.
+        onPress={(data) => (data.type === "text" ? onPaste(data.text) : pasteClipboard())}
       />
     );
   }
 
-  // A denied read is reported like an empty clipboard, as iOS does.
-  const pasteClipboard = (): Promise<void> => getStringAsync().then(onPaste, () => onPaste(""));
   return <Button icon="content-paste" label={t("paste.title")} onPress={pasteClipboard} />;
 }

@@ -26,14 +26,6 @@ export function SettingsSection({
   );
 }
 
-function RowLabel({ label }: { label: string }): ReactElement {
-  return (
-    <AppText variant="label" style={{ flexGrow: 1 }}>
-      {label}
-    </AppText>
-  );
-}
-
 /** A label with its control at the end, or below it where both do not fit. */
 export function SettingRow({
   label,
@@ -44,7 +36,9 @@ export function SettingRow({
 }): ReactElement {
   return (
     <View className={ROW_CLASS_NAME}>
-      <RowLabel label={label} />
+      <AppText variant="label" style={{ flexGrow: 1 }}>
+        {label}
+      </AppText>
       {children}
     </View>
   );
@@ -68,7 +62,7 @@ export function LinkRow({ label, value, sample, onPress }: LinkRowProps): ReactE
       className={`${ROW_CLASS_NAME} active:opacity-50`}
     >
       <View className="max-w-full grow">
-        <RowLabel label={label} />
+        <AppText variant="label">{label}</AppText>
         {sample && (
           <NumberText variant="note" color="content-subtle">
             {sample}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
@@ -31,14 +31,22 @@ export function SafeArea({ hasBottomInset = false, children }: SafeAreaProps): R
 }
 
 /** A screen of lists and cards: one centered column under the save failure banner. */
-export function Screen({ hasBottomInset, children }: SafeAreaProps): ReactElement {
+export function Screen({
+  hasBottomInset,
+  avoidsKeyboard = false,
+  children,
+}: SafeAreaProps & { avoidsKeyboard?: boolean }): ReactElement {
   const { listWidth } = useScreenLayout();
   return (
     <SafeArea hasBottomInset={hasBottomInset}>
-      <View className="flex-1 self-center" style={{ width: listWidth }}>
+      <KeyboardAvoidingView
+        enabled={avoidsKeyboard}
+        behavior="padding"
+        style={{ flex: 1, alignSelf: "center", width: listWidth }}
+      >
         <SaveFailureBanner />
         {children}
-      </View>
+      </KeyboardAvoidingView>
     </SafeArea>
   );
 }

@@ -37,7 +37,8 @@ export function SwipeToExclude({
 
   const gesture = usePanGesture({
     testID,
-    activeOffsetX: -12,
+    // A right swipe activates too, so that it cancels the row's press.
+    activeOffsetX: [-12, 12],
     failOffsetY: [-12, 12],
     onActivate: () => scheduleOnRN(setRevealedAction, pendingAction),
     onUpdate: ({ translationX }) => {

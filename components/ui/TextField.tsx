@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import type { ComponentProps, ReactElement } from "react";
+import { Platform, TextInput } from "react-native";
 
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { useTheme } from "@/lib/theme/ThemeContext";
@@ -11,7 +11,7 @@ import { useTextScale } from "./AppText";
 export function TextField({
   label,
   ...inputProps
-}: TextInputProps & { label: string }): ReactElement {
+}: ComponentProps<typeof TextInput> & { label: string }): ReactElement {
   const { colors, scheme } = useTheme();
   const { direction } = useLocalization();
   const scale = useTextScale("option", 1.5);
@@ -22,7 +22,10 @@ export function TextField({
       allowFontScaling={false}
       keyboardAppearance={scheme}
       placeholderTextColor={colors["content-subtle"]}
-      selectionColor={colors.accent}
+      // Android draws the selection opaque. iOS makes it translucent and uses it for the cursor.
+      selectionColor={Platform.OS === "android" ? `${colors.accent}55` : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       className="min-h-12 min-w-0 flex-1 py-3 web:outline-none"
       style={{
         fontFamily,

@@ -1,10 +1,9 @@
 import { and, desc, eq, exists, inArray, isNotNull, min, ne, or, sql, type SQL } from "drizzle-orm";
 
 import { foldSearchText } from "@/lib/tape/text";
-import { computeTotals } from "@/lib/tape/totals";
+import { computeTotals, type SummedLine } from "@/lib/tape/totals";
 import { DEFAULT_TITLE } from "@/lib/tape/types";
 
-import { selectTotalsBySession } from "./archiveTotals";
 import type { Database } from "./connection";
 import { items, sessions } from "./schema";
 import { SESSION_COLUMNS } from "./sessions";
@@ -38,6 +37,28 @@ function buildSearchFilter(
 function buildCursorFilter(after: ArchiveQuery["after"]): SQL | undefined {
   if (after === null) return undefined;
   return sql`(${sessions.updatedAt}, ${sessions.id}) < (${after.updatedAt}, ${after.id})`;
+}
+
+/** Maps the rows itself, because Drizzle's row mapper takes longer than the query. */
+async function selectLinesBySession(
+  database: Database,
+  sessionIds: string[],
+): Promise<Map<string, SummedLine[]>> {
+  const rows = await database
+    .select({
+      sessionId: items.sessionId,
+      expression: items.expression,
+      result: items.result,
+      excluded: items.excluded,
+    })
+    .from(items)
+    .where(inArray(items.sessionId, sessionIds))
+    .values();
+  const linesBySession = new Map<string, SummedLine[]>(sessionIds.map((id) => [id, []]));
+  for (const [sessionId, expression, result, excluded] of rows) {
+    linesBySession.get(sessionId)?.push({ expression, result, excluded: excluded === 1 });
+  }
+  return linesBySession;
 }
 
 async function selectMatchesBySession(
@@ -75,12 +96,12 @@ export async function selectArchivePage(
 
   const pageSessions = rows.slice(0, limit);
   const sessionIds = pageSessions.map((session) => session.id);
-  const totalsBySession = await selectTotalsBySession(database, sessionIds);
+  const linesBySession = await selectLinesBySession(database, sessionIds);
   const matchesBySession = await selectMatchesBySession(database, sessionIds, foldedText);
   return {
     entries: pageSessions.map((session) => ({
       session,
-      totals: totalsBySession.get(session.id) ?? computeTotals([], session.roundsToCents),
+      totals: computeTotals(linesBySession.get(session.id) ?? [], session.roundsToCents),
       match: matchesBySession.get(session.id) ?? null,
     })),
     hasMore: rows.length > limit,

@@ -8,7 +8,8 @@ export function announceText(text: string): void {
 
 /** Moves the screen reader's focus. In a browser, Modal manages the focus itself. */
 export function focusElement(element: HostInstance | null): void {
-  if (element && Platform.OS !== "web") AccessibilityInfo.sendAccessibilityEvent(element, "focus");
+  if (element?.isConnected && Platform.OS !== "web")
+    AccessibilityInfo.sendAccessibilityEvent(element, "focus");
 }
 
 /** Records the control that the user activated, where the focus returns after a sheet closes. */

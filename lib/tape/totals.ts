@@ -42,7 +42,7 @@ export function getMinFractionDigits(expression: string): number {
 }
 
 /** Returns what `result` contributes to a total. */
-export function getCountedValue(result: string, roundsToCents: boolean): Decimal {
+function getCountedValue(result: string, roundsToCents: boolean): Decimal {
   const value = new ExactDecimal(result);
   return roundsToCents ? value.toDecimalPlaces(2) : value;
 }

@@ -74,6 +74,12 @@ describe("keys", () => {
     expect(getRowLabels()).toEqual(["7"]);
   });
 
+  test("VoiceOver's double tap presses a key", async () => {
+    await renderApp();
+    await fireEvent(getButton("7"), "accessibilityTap");
+    expect(getInputText()).toBe("7");
+  });
+
   test("the activate action on backspace does not repeat", async () => {
     await renderApp();
     await pressKeys("123");

@@ -1,7 +1,7 @@
 // This import also mocks the native parts of gesture-handler, Reanimated and worklets.
 import "expo-router/testing-library";
 
-import { Platform, Pressable, Share, useColorScheme } from "react-native";
+import { Platform, Pressable, Share, View, useColorScheme } from "react-native";
 import { useStore } from "zustand";
 
 import { device, resetDevice } from "@/test/support/device";
@@ -50,6 +50,9 @@ jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
 useColorScheme.mockImplementation(function useDeviceColorScheme() {
   return useStore(device, (state) => state.colorScheme);
 });
+
+// A mounted host view has this property, and the preset's mock of View lacks it.
+View.prototype.isConnected = true;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2025, 2, 20, 12, 0) });
