@@ -8,6 +8,7 @@ const colorTokens = Object.keys(getPalette("light", "orange"));
 export default {
   // The paths are absolute because the dev/ root shares this configuration.
   content: ["app", "components"].map((directory) => path.join(__dirname, directory, "**/*.tsx")),
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

@@ -1,10 +1,8 @@
+import { test } from "@playwright/test";
 import path from "node:path";
 
-import { test } from "@playwright/test";
-
-import { createDriver } from "../support/createDriver";
-
 import { STATES } from "./states";
+import { createDriver } from "../support/createDriver";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../build/screenshots");
 /** Longer than every entrance animation. */

@@ -7,6 +7,7 @@ import {
   selectionAsync,
 } from "expo-haptics";
 import { Platform } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { setWindowSize, WINDOW_SIZES } from "@/test/support/device";
 import {
@@ -130,6 +131,16 @@ describe("touch handling", () => {
     await act(() => gesture.begin());
     await act(() => gesture.cancel());
     expect(getInputText()).toBe("");
+  });
+
+  test("a second thumb on a held key types it again", async () => {
+    await renderApp();
+    const { onTouchesDown } = getByGestureTestId("key-0").config;
+    await pressKeys("1");
+    await act(() => getKeyGesture("0").begin());
+    await act(() => onTouchesDown({ numberOfTouches: 1 }));
+    await act(() => onTouchesDown({ numberOfTouches: 2 }));
+    expect(getInputText()).toBe("100");
   });
 
   test("two overlapping touches type both digits in touch order", async () => {

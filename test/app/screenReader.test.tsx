@@ -20,7 +20,6 @@ import {
   getLabel,
   getRow,
   getRowLabels,
-  getScope,
   getSwitch,
   queryModal,
 } from "@/test/support/screenQueries";
