@@ -2,7 +2,7 @@ export const SCREEN_MARGIN = 16;
 export const KEY_GAP = 6;
 /** With the gap, a key of this height is a 44 pt touch target. */
 export const SMALL_KEY_HEIGHT = 38;
-const MAX_LIST_WIDTH = 640;
+export const MAX_LIST_WIDTH = 640;
 const MAX_SHEET_WIDTH = 560;
 
 const TABLET_WIDTH = 600;

@@ -7,7 +7,8 @@ import { pressButton, pressKeys, renderApp, swipeLine } from "@/test/support/dri
 // the calls of these pass-through spies count renders.
 jest.mock("react-native-gesture-handler", () => {
   const actual = jest.requireActual("react-native-gesture-handler");
-  return { ...actual, useTapGesture: jest.fn(actual.useTapGesture) };
+  // Spreading would read the module's deprecated exports, which log a warning.
+  return Object.create(actual, { useTapGesture: { value: jest.fn(actual.useTapGesture) } });
 });
 jest.mock("@/components/tape/useItemActions", () => {
   const actual = jest.requireActual("@/components/tape/useItemActions");
