@@ -10,10 +10,10 @@ interface SampleLine {
 }
 
 const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
 
 function getPastTimestamp(ageInDays: number): string {
-  return new Date(Date.now() - HOUR_MS - ageInDays * DAY_MS).toISOString();
+  return new Date(Date.now() - MINUTE_MS - ageInDays * DAY_MS).toISOString();
 }
 
 function createTape(

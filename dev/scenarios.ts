@@ -46,7 +46,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   extremes: { getTapes: () => [EXTREMES, HUGE_NUMBERS, ...SAMPLES] },
   savedExtremes: { getTapes: () => [HUGE_NUMBERS, EXTREMES] },
   shortTape: { getTapes: () => [createLongTape(10)] },
-  // Leaves room for the lines that the benchmark appends.
+  // Leaves room for the line that the benchmark appends.
   longTape: { getTapes: () => [createLongTape(MAX_ITEM_COUNT - 1)] },
   fullTape: { getTapes: () => [createLongTape(MAX_ITEM_COUNT)] },
   savedFullTape: { getTapes: () => [GROCERIES, createLongTape(MAX_ITEM_COUNT)] },

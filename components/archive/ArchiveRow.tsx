@@ -117,7 +117,7 @@ export function ArchiveRow({
             className="grow"
             style={{ flexBasis: Math.min(MIN_TEXT_WIDTH * fontScale, width - CHROME_WIDTH) }}
           >
-            <AppText variant="title" maxScale={1.5} numberOfLines={2}>
+            <AppText variant="title" maxScale={1.75} numberOfLines={2}>
               {title}
             </AppText>
             {entry.match && (
@@ -135,7 +135,7 @@ export function ArchiveRow({
               {activeTape && <Badge label={t("archive.inUse")} />}
             </View>
           </View>
-          <NumberText variant="title" maxScale={1.5} fitWidth={width - CHROME_WIDTH}>
+          <NumberText variant="title" maxScale={1.75} fitWidth={width - CHROME_WIDTH}>
             {total}
           </NumberText>
         </View>

@@ -23,7 +23,7 @@ export function ModalHeading({ label, children }: ModalHeadingProps): ReactEleme
 export function ModalTitle({ title }: { title: string }): ReactElement {
   return (
     <ModalHeading label={title}>
-      <AppText variant="title" maxScale={1.5}>
+      <AppText variant="title" maxScale={1.75}>
         {title}
       </AppText>
     </ModalHeading>
