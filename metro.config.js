@@ -1,3 +1,5 @@
+// Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+require("promise.withresolvers/auto");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 

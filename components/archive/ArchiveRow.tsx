@@ -19,14 +19,14 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useHaptics } from "@/lib/hooks/useHaptics";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { useAppState } from "@/lib/state/contexts";
-import { deleteSession } from "@/lib/state/lifecycle";
+import { deleteSession } from "@/lib/state/savedSessionActions";
 import type { ArchiveEntry } from "@/lib/state/types";
 import { useTheme } from "@/lib/theme/ThemeContext";
 
 import { SwipeActions } from "./SwipeActions";
 
 /** The padding, the icon tile and its gap. */
-const CHROME_WIDTH = 84;
+const RESERVED_WIDTH = 84;
 const MIN_TEXT_WIDTH = 120;
 
 interface ArchiveRowProps {
@@ -115,7 +115,7 @@ export function ArchiveRow({
         <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
           <View
             className="grow"
-            style={{ flexBasis: Math.min(MIN_TEXT_WIDTH * fontScale, width - CHROME_WIDTH) }}
+            style={{ flexBasis: Math.min(MIN_TEXT_WIDTH * fontScale, width - RESERVED_WIDTH) }}
           >
             <AppText variant="title" maxScale={1.75} numberOfLines={2}>
               {title}
@@ -135,7 +135,7 @@ export function ArchiveRow({
               {activeTape && <Badge label={t("archive.inUse")} />}
             </View>
           </View>
-          <NumberText variant="title" maxScale={1.75} fitWidth={width - CHROME_WIDTH}>
+          <NumberText variant="title" maxScale={1.75} fitWidth={width - RESERVED_WIDTH}>
             {total}
           </NumberText>
         </View>

@@ -16,8 +16,8 @@ export function EditBar(): ReactElement | null {
   const app = useAppState();
   const { t } = useLocalization();
   const itemId = useStore(app.inputLine, ({ edit }) => edit?.itemId);
-  const found = itemId ? findItem(app, itemId) : null;
-  const text = found && t("input.editing", { lineNumber: found.index + 1 });
+  const itemEntry = itemId ? findItem(app, itemId) : null;
+  const text = itemEntry && t("input.editing", { lineNumber: itemEntry.index + 1 });
   useAnnouncement(text);
   if (!text) return null;
 

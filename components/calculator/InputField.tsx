@@ -12,7 +12,7 @@ import { getInputSegments } from "@/lib/calculator/input/getInputSegments";
 import { getCursorDistance, getCursorIndexAt } from "@/lib/calculator/input/locateCursor";
 import type { InputSegment } from "@/lib/calculator/input/types";
 import { useHaptics } from "@/lib/hooks/useHaptics";
-import { speakExpression } from "@/lib/i18n/describeLine";
+import { getSpokenExpression } from "@/lib/i18n/describeLine";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { useAppState } from "@/lib/state/contexts";
 import { dispatchInput } from "@/lib/state/inputActions";
@@ -22,6 +22,7 @@ const PADDING = 16;
 
 interface SegmentProps {
   text: string;
+  /** Whether this is the closing parenthesis that a function key inserted ahead of the cursor. */
   isSupplied: boolean;
   /** The measured width of each segment text, which this segment adds to. */
   widths: Map<string, number>;
@@ -111,7 +112,7 @@ export function InputField({ width }: { width: number }): ReactElement {
         testID="input"
         label={t("input.label")}
         aria-valuetext={
-          speakExpression(localization, getInputExpression(input)) || t("input.empty")
+          getSpokenExpression(localization, getInputExpression(input)) || t("input.empty")
         }
         onPressIn={({ nativeEvent }) => {
           metricsRef.current.touchX = nativeEvent.locationX;

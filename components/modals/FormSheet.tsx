@@ -56,7 +56,7 @@ export function FormSheet({
   useAnnouncement(isConfirmingDiscard ? t("form.discardQuestion") : error);
   useDismissInterceptor(text === initialText ? null : () => setIsConfirmingDiscard(true));
 
-  // Unlike `autoFocus`, this applies `selectTextOnFocus` on iOS.
+  // `autoFocus` runs too early to open Android's keyboard, and ignores `selectTextOnFocus` on iOS.
   useEffect(() => {
     if (isPresented) fieldRef.current?.focus();
   }, [isPresented]);

@@ -11,7 +11,7 @@ export interface ModalControls {
 
 export const ModalContext = createContext<ModalControls | null>(null);
 
-/** Whether the native modal is on screen. A field that takes focus earlier gets no keyboard. */
+/** Whether the native modal has finished opening and has not been closed. */
 export const ModalPresentedContext = createContext(false);
 
 export function useModal(): ModalControls {

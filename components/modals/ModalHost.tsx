@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, Modal, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -64,38 +64,38 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ModalContext value={controls}>
-      {children}
-      <Modal
-        visible={isOpen}
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="fade"
-        supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-        onShow={() => setIsPresented(true)}
-        onRequestClose={controls.dismissModal}
-      >
-        {/* A closing modal ignores touches, so the second tap of a double tap does nothing. */}
-        <ThemedRoot background="scrim" isInert={!isOpen}>
-          <Pressable
-            aria-hidden
-            focusable={false}
-            testID="modal-backdrop"
-            className="absolute inset-0 web:outline-none"
-            onPress={controls.dismissModal}
-          />
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={keyboardOffset}
-            pointerEvents="box-none"
-            style={{ flex: 1 }}
-          >
-            <ModalPresentedContext key={contentKey} value={isPresented}>
-              {content}
-            </ModalPresentedContext>
-          </KeyboardAvoidingView>
-        </ThemedRoot>
-      </Modal>
+      <ModalPresentedContext value={isPresented}>
+        {children}
+        <Modal
+          visible={isOpen}
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          animationType="fade"
+          supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+          onShow={() => setIsPresented(true)}
+          onRequestClose={controls.dismissModal}
+        >
+          {/* A closing modal ignores touches, so the second tap of a double tap does nothing. */}
+          <ThemedRoot background="scrim" isInert={!isOpen}>
+            <Pressable
+              aria-hidden
+              focusable={false}
+              testID="modal-backdrop"
+              className="absolute inset-0 web:outline-none"
+              onPress={controls.dismissModal}
+            />
+            <KeyboardAvoidingView
+              behavior="padding"
+              keyboardVerticalOffset={keyboardOffset}
+              pointerEvents="box-none"
+              style={{ flex: 1 }}
+            >
+              <Fragment key={contentKey}>{content}</Fragment>
+            </KeyboardAvoidingView>
+          </ThemedRoot>
+        </Modal>
+      </ModalPresentedContext>
     </ModalContext>
   );
 }

@@ -25,6 +25,7 @@ const SKIP_REASON_KEYS = {
   header: "paste.header",
   title: "paste.titleLine",
   total: "paste.totalLine",
+  payment: "paste.paymentLine",
 } as const;
 const MAX_SOURCE_LENGTH = 200;
 
@@ -64,7 +65,7 @@ export function ListPreviewSheet({ rows }: { rows: readonly PastedRow[] }): Reac
   const localization = useLocalization();
   const { t, formatAmount } = localization;
   const { closeModal } = useModal();
-  const { sheetWidth } = useScreenLayout();
+  const { sheetWidth, sheetContentWidth } = useScreenLayout();
   const roundsToCents = useStore(app.tape, ({ session }) => session.roundsToCents);
   const isAddedRef = useRef(false);
   const lines = rows.flatMap((row) => (row.kind === "item" ? [row.line] : []));
@@ -87,7 +88,7 @@ export function ListPreviewSheet({ rows }: { rows: readonly PastedRow[] }): Reac
             </AppText>
           )}
         </View>
-        <NumberText variant="statistic" fitWidth={sheetWidth - 40}>
+        <NumberText variant="statistic" fitWidth={sheetContentWidth}>
           {formatAmount(getGrandTotal(computeTotals(lines, roundsToCents)))}
         </NumberText>
       </View>

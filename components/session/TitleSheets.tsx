@@ -4,7 +4,8 @@ import { FormSheet } from "@/components/modals/FormSheet";
 import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { useAppState } from "@/lib/state/contexts";
-import { renameSession, saveSession } from "@/lib/state/lifecycle";
+import { saveSession } from "@/lib/state/lifecycle";
+import { renameSession } from "@/lib/state/savedSessionActions";
 import type { WriteOutcome } from "@/lib/state/switchSession";
 import { normalizeLabel } from "@/lib/tape/text";
 import {

@@ -1,9 +1,10 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, use, useEffect } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
 
+import { ModalPresentedContext } from "@/components/modals/ModalContext";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
@@ -31,11 +32,13 @@ function VisibleSnackbar({
   const { text, action } = getSnackbarContent(app, useLocalization(), message);
   const entranceStyle = useEntranceStyle(edge === "top" ? -12 : 12);
   const timeout = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  const isCovered = use(ModalPresentedContext);
   useAnnouncement(text);
   useEffect(() => {
+    if (isCovered) return;
     const timer = setTimeout(() => hideSnackbar(app), timeout);
     return () => clearTimeout(timer);
-  }, [app, message, timeout]);
+  }, [app, message, timeout, isCovered]);
 
   function performAction(): void {
     // The second tap of a double tap finds another message, or none.

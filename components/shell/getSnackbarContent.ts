@@ -1,8 +1,9 @@
 import { openTab } from "@/components/shell/openTab";
 import type { ScreenReaderAction } from "@/components/ui/Touchable";
 import type { Localization } from "@/lib/i18n/createLocalization";
+import { searchArchive } from "@/lib/state/archiveActions";
 import { redoChange, undoChange } from "@/lib/state/history";
-import { setItemExcluded } from "@/lib/state/itemActions";
+import { excludeItems } from "@/lib/state/itemActions";
 import type { AppState, SnackbarMessage } from "@/lib/state/types";
 
 export interface SnackbarContent {
@@ -36,14 +37,21 @@ export function getSnackbarContent(
             : t("snackbar.resultsReused"),
         action: {
           label: t("item.exclude"),
-          onPerform: () => sourceItemIds.forEach((itemId) => setItemExcluded(app, itemId, true)),
+          onPerform: () => excludeItems(app, sourceItemIds),
         },
       };
     }
     case "sessionSaved":
       return {
         text: t("snackbar.sessionSaved", { title: formatTitle(message.title) }),
-        action: { label: t("snackbar.view"), onPerform: () => openTab("/archive") },
+        action: {
+          label: t("snackbar.view"),
+          onPerform: () => {
+            // An earlier search could hide the session.
+            void searchArchive(app, "", t("tape.untitled"));
+            openTab("/archive");
+          },
+        },
       };
     default:
       return { text: t(`snackbar.${message.type}`) };

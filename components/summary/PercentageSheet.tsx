@@ -12,15 +12,16 @@ import { formatResult } from "@/lib/numbers/formatResult";
 import { parsePositiveNumber } from "@/lib/numbers/parsePositiveNumber";
 import { useAppState } from "@/lib/state/contexts";
 import { appendLines } from "@/lib/state/itemActions";
-import { createPercentageExpression } from "@/lib/tape/shares";
+import { createPercentageExpression } from "@/lib/tape/createPercentageExpression";
 import type { TotaledTape } from "@/lib/tape/totaledTape";
-import { type Amount, getGrandTotal, getLineAmount, updateTotals } from "@/lib/tape/totals";
+import { type Amount, getCountedAmount, getGrandTotal, updateTotals } from "@/lib/tape/totals";
 import type { TapeLine } from "@/lib/tape/types";
 
 const PERCENTAGE_KINDS = ["tax", "tip", "discount"] as const;
 type PercentageKind = (typeof PERCENTAGE_KINDS)[number];
 
-type LineDraft = { ok: true; line: Omit<TapeLine, "createdAt"> } | { ok: false; message: string };
+type PercentageLineResult =
+  { ok: true; line: Omit<TapeLine, "createdAt"> } | { ok: false; message: string };
 
 function AmountRow({ label, amount }: { label: string; amount: Amount }): ReactElement {
   const { formatAmount } = useLocalization();
@@ -40,7 +41,7 @@ export function PercentageSheet({ tape }: { tape: TotaledTape }): ReactElement {
   const { numberLocale } = display;
   const { angleUnit, roundsToCents } = tape.session;
 
-  function draftLine(text: string): LineDraft {
+  function createPercentageLine(text: string): PercentageLineResult {
     // The field is a percentage already, so a typed percent sign must not divide it again.
     const parsed = parsePositiveNumber(text.replace(/[%٪％]/g, ""), numberLocale);
     if (!parsed.ok) return { ok: false, message: describeError(t, parsed) };
@@ -61,17 +62,19 @@ export function PercentageSheet({ tape }: { tape: TotaledTape }): ReactElement {
   }
 
   function addLine(text: string): string | null {
-    const draft = draftLine(text);
-    if (!draft.ok) return draft.message;
-    const isAdded = appendLines(app, "add", [{ ...draft.line, createdAt: app.getTimestamp() }]);
+    const outcome = createPercentageLine(text);
+    if (!outcome.ok) return outcome.message;
+    const isAdded = appendLines(app, "add", [{ ...outcome.line, createdAt: app.getTimestamp() }]);
     return isAdded ? null : t("pasteErrors.tapeFull");
   }
 
   function renderPreview(text: string): ReactElement {
-    const draft = draftLine(text);
-    const inserted = draft.ok ? [draft.line] : [];
+    const outcome = createPercentageLine(text);
+    const inserted = outcome.ok ? [outcome.line] : [];
     const totals = updateTotals(tape.totals, { removed: [], inserted }, roundsToCents);
-    const amount = draft.ok ? getLineAmount(draft.line) : { value: "0", minFractionDigits: 0 };
+    const amount = outcome.ok
+      ? getCountedAmount(outcome.line, roundsToCents)
+      : { value: "0", minFractionDigits: 0 };
     return (
       <View className="gap-1 pt-1">
         <AmountRow label={t(`percentage.${kind}`)} amount={amount} />

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
-import { splitTotal } from "@/lib/tape/shares";
+import { splitTotal } from "@/lib/tape/divideTotal";
 import type { Amount } from "@/lib/tape/totals";
 
 const MIN_SHARE_COUNT = 2;

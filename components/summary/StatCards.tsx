@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { NumberText } from "@/components/ui/NumberText";
 import { Overline } from "@/components/ui/Overline";
 import { useLocalization } from "@/lib/i18n/LocalizationContext";
-import { shortenQuotient } from "@/lib/tape/shares";
+import { shortenQuotient } from "@/lib/tape/divideTotal";
 import type { Summary } from "@/lib/tape/summary";
 import type { ColorToken } from "@/lib/theme/palette";
 

@@ -15,6 +15,7 @@ import { useLocalization } from "@/lib/i18n/LocalizationContext";
 import { computeSummary } from "@/lib/tape/summary";
 import type { TotaledTape } from "@/lib/tape/totaledTape";
 import { type TapeTotals, getGrandTotal } from "@/lib/tape/totals";
+import { SHEET_PADDING } from "@/lib/theme/layout";
 import { useTheme } from "@/lib/theme/ThemeContext";
 
 import { BreakdownRow } from "./BreakdownRow";
@@ -23,9 +24,8 @@ import { PercentageSheet } from "./PercentageSheet";
 import { SplitSheet } from "./SplitSheet";
 import { StatCards } from "./StatCards";
 
-const SHEET_PADDING = 20;
 /** The total card's padding and copy button. */
-const TOTAL_CHROME_WIDTH = 68;
+const TOTAL_RESERVED_WIDTH = 68;
 
 function TotalCard({ totals, width }: { totals: TapeTotals; width: number }): ReactElement {
   const { t, formatTotal } = useLocalization();
@@ -37,7 +37,7 @@ function TotalCard({ totals, width }: { totals: TapeTotals; width: number }): Re
         <Overline color="accent-text" maxScale={1.4}>
           {t("tape.total")}
         </Overline>
-        <NumberText variant="screenTitle" fitWidth={width - TOTAL_CHROME_WIDTH}>
+        <NumberText variant="screenTitle" fitWidth={width - TOTAL_RESERVED_WIDTH}>
           {formatTotal(totals)}
         </NumberText>
       </View>
@@ -64,8 +64,7 @@ export function SummarySheet({ tape, isActive = false }: SummarySheetProps): Rea
   const localization = useLocalization();
   const { t } = localization;
   const { showModal } = useModal();
-  const { sheetWidth, isCompact } = useScreenLayout();
-  const width = sheetWidth - 2 * SHEET_PADDING;
+  const { sheetContentWidth: width, isCompact } = useScreenLayout();
   // On a short screen or under large text, a fixed footer would leave too little room to scroll.
   const hasFixedTools = !useTheme().hasLargeText && !isCompact;
   const [kind, setKind] = useState<BreakdownKind>("ranked");

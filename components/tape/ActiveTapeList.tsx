@@ -28,10 +28,10 @@ export function ActiveTapeList(): ReactElement {
   }, [newestItemId]);
 
   if (items.length === 0) {
-    const hasRoomForIcon = !isCompact && !isScientific;
+    const showsIcon = !isCompact && !isScientific;
     return (
       <StatusMessage
-        icon={hasRoomForIcon ? "receipt-text-outline" : undefined}
+        icon={showsIcon ? "receipt-text-outline" : undefined}
         message={t("tape.hint")}
       />
     );

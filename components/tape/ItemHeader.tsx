@@ -15,7 +15,7 @@ import { LineResult } from "./LineContent";
 /** The header of a sheet about one line. */
 export function ItemHeader({ title, line }: { title: string; line: TapeLine }): ReactElement {
   const localization = useLocalization();
-  const { sheetWidth } = useScreenLayout();
+  const { sheetContentWidth } = useScreenLayout();
   return (
     <ModalHeading label={`${title}, ${describeCalculation(localization, line)}`}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 pb-3 pt-2">
@@ -27,7 +27,7 @@ export function ItemHeader({ title, line }: { title: string; line: TapeLine }): 
             {formatExpression(line.expression, localization.display.numberLocale)}
           </NumberText>
         </View>
-        <LineResult line={line} width={sheetWidth - 40} />
+        <LineResult line={line} width={sheetContentWidth} />
       </View>
     </ModalHeading>
   );

@@ -9,6 +9,7 @@ import { useAppState } from "@/lib/state/contexts";
 import { setItemNote } from "@/lib/state/itemActions";
 import { suggestNotes } from "@/lib/tape/suggestNotes";
 import { MAX_NOTE_LENGTH, type NoteUsage, type TapeItem } from "@/lib/tape/types";
+import { SHEET_PADDING } from "@/lib/theme/layout";
 
 import { ItemHeader } from "./ItemHeader";
 
@@ -37,8 +38,8 @@ export function NoteSheet({ item }: { item: TapeItem }): ReactElement {
         keyExtractor={(note) => note}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        style={{ direction: "ltr", marginHorizontal: -20 }}
-        contentContainerStyle={{ minHeight: 44, gap: 8, paddingHorizontal: 20 }}
+        style={{ direction: "ltr", marginHorizontal: -SHEET_PADDING }}
+        contentContainerStyle={{ minHeight: 44, gap: 8, paddingHorizontal: SHEET_PADDING }}
         renderItem={({ item: note }) => (
           <Chip
             label={note}

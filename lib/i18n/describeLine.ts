@@ -6,13 +6,13 @@ import type { TapeLine } from "@/lib/tape/types";
 import type { Localization } from "./createLocalization";
 
 /** Returns a canonical expression in the words that a screen reader speaks. */
-export function speakExpression({ t, display }: Localization, expression: string): string {
+export function getSpokenExpression({ t, display }: Localization, expression: string): string {
   return describeExpression(expression, display.numberLocale, (symbol) => t(`keys.${symbol}`));
 }
 
 /** Returns "3 times 1.15 equals 3.45", or the number alone where the expression is that number. */
 export function describeCalculation(localization: Localization, line: TapeLine): string {
-  const expression = speakExpression(localization, line.expression);
+  const expression = getSpokenExpression(localization, line.expression);
   const result = localization.formatAmount(getLineAmount(line));
   return expression === result ? result : localization.t("item.equation", { expression, result });
 }

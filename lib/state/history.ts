@@ -9,7 +9,7 @@ const MAX_UNDO_COUNT = 50;
 
 type History = Pick<ActiveTapeState, "undoStack" | "redoStack">;
 
-/** Applies `splice` to memory at once and queues it. Returns false during a session switch. */
+/** Applies `splice` to memory at once and queues it. Returns false while the tape is locked. */
 function commitSplice(
   app: AppState,
   splice: ItemSplice,
@@ -25,8 +25,6 @@ function commitSplice(
     itemSplice: { ...splice, sessionId: session.id },
     draftExpression,
   });
-  // A snackbar's action refers to the previous change.
-  hideSnackbar(app);
   return true;
 }
 
@@ -36,7 +34,14 @@ function commitSplice(
  */
 export function commitChange(app: AppState, change: TapeChange, draftExpression?: string): boolean {
   const undoStack = [...app.tape.getState().undoStack, change].slice(-MAX_UNDO_COUNT);
-  return commitSplice(app, change.splice, { undoStack, redoStack: [] }, draftExpression);
+  if (!commitSplice(app, change.splice, { undoStack, redoStack: [] }, draftExpression))
+    return false;
+  // A snackbar's action refers to the previous change. The offer to exclude a reused result
+  // outlasts a note, because the note key adds a line and labels it in one step.
+  const keepsMessage =
+    change.kind === "note" && app.snackbar.getState().message?.type === "resultReused";
+  if (!keepsMessage) hideSnackbar(app);
+  return true;
 }
 
 export function undoChange(app: AppState): void {
@@ -54,5 +59,7 @@ export function redoChange(app: AppState): void {
   const change = redoStack.at(-1);
   if (!change) return;
   const history = { undoStack: [...undoStack, change], redoStack: redoStack.slice(0, -1) };
-  if (commitSplice(app, change.splice, history)) endEdit(app);
+  if (!commitSplice(app, change.splice, history)) return;
+  endEdit(app);
+  hideSnackbar(app);
 }

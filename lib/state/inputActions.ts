@@ -11,7 +11,6 @@ import { setSessionAngleUnit } from "./sessionActions";
 import type { AppState } from "./types";
 
 export function dispatchInput(app: AppState, action: InputAction): void {
-  if (app.tape.getState().isLocked) return;
   const { input, edit } = app.inputLine.getState();
   const outcome = reduceInput(input, action);
   if (!outcome.ok) {

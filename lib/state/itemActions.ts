@@ -1,4 +1,4 @@
-import { normalizeLabel, truncateCodePoints } from "@/lib/tape/text";
+import { limitLabel } from "@/lib/tape/text";
 import { MAX_ITEM_COUNT, MAX_NOTE_LENGTH, type TapeItem, type TapeLine } from "@/lib/tape/types";
 
 import { commitChange } from "./history";
@@ -42,9 +42,9 @@ export function updateItem(
   itemId: string,
   patch: Partial<TapeLine>,
 ): void {
-  const found = findItem(app, itemId);
-  if (!found) return;
-  const { item, index } = found;
+  const itemEntry = findItem(app, itemId);
+  if (!itemEntry) return;
+  const { item, index } = itemEntry;
   const fieldNames = Object.keys(patch) as (keyof TapeLine)[];
   if (fieldNames.every((name) => patch[name] === item[name])) return;
   commitChange(app, {
@@ -57,16 +57,28 @@ export function setItemExcluded(app: AppState, itemId: string, excluded: boolean
   updateItem(app, excluded ? "exclude" : "include", itemId, { excluded });
 }
 
+/** Excludes the items as one undoable change, which spans from the first of them to the last. */
+export function excludeItems(app: AppState, itemIds: readonly string[]): void {
+  const indexes = itemIds.flatMap((itemId) => findItem(app, itemId)?.index ?? []);
+  if (indexes.length === 0) return;
+  const index = Math.min(...indexes);
+  const removed = app.tape.getState().items.slice(index, Math.max(...indexes) + 1);
+  const inserted = removed.map((item) =>
+    itemIds.includes(item.id) ? { ...item, excluded: true } : item,
+  );
+  commitChange(app, { kind: "exclude", splice: { index, removed, inserted } });
+}
+
 /** Sets the note to the trimmed `text`. An empty text removes the note. */
 export function setItemNote(app: AppState, itemId: string, text: string): void {
-  const note = truncateCodePoints(normalizeLabel(text), MAX_NOTE_LENGTH).trimEnd();
+  const note = limitLabel(text, MAX_NOTE_LENGTH);
   updateItem(app, "note", itemId, { note: note === "" ? null : note });
 }
 
 export function deleteItem(app: AppState, itemId: string): void {
-  const found = findItem(app, itemId);
-  if (!found) return;
-  const splice = { index: found.index, removed: [found.item], inserted: [] };
+  const itemEntry = findItem(app, itemId);
+  if (!itemEntry) return;
+  const splice = { index: itemEntry.index, removed: [itemEntry.item], inserted: [] };
   if (!commitChange(app, { kind: "delete", splice })) return;
   endEdit(app);
   showSnackbar(app, { type: "itemDeleted" });

@@ -1,5 +1,5 @@
 import type { AngleUnit } from "@/lib/calculator/types";
-import { normalizeLabel, truncateCodePoints } from "@/lib/tape/text";
+import { limitLabel } from "@/lib/tape/text";
 import { createTotaledTape } from "@/lib/tape/totaledTape";
 import { DEFAULT_TITLE, MAX_TITLE_LENGTH, type Session } from "@/lib/tape/types";
 
@@ -7,8 +7,7 @@ import type { AppState } from "./types";
 
 /** Returns `session` with the trimmed `text` as title. An empty text gives the default title. */
 export function retitleSession(app: AppState, session: Session, text: string): Session {
-  const title =
-    truncateCodePoints(normalizeLabel(text), MAX_TITLE_LENGTH).trimEnd() || DEFAULT_TITLE;
+  const title = limitLabel(text, MAX_TITLE_LENGTH) || DEFAULT_TITLE;
   return title === session.title ? session : { ...session, title, updatedAt: app.getTimestamp() };
 }
 

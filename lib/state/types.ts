@@ -23,7 +23,7 @@ export interface TapeChange {
 export interface ActiveTapeState extends TotaledTape {
   undoStack: readonly TapeChange[];
   redoStack: readonly TapeChange[];
-  /** True while a lifecycle step is being written. The tape and the input accept no change. */
+  /** True while a lifecycle step is being written. The tape accepts no change. */
   isLocked: boolean;
 }
 

@@ -1,5 +1,5 @@
+import { divideAmount } from "./divideTotal";
 import { groupBy } from "./groupBy";
-import { divideAmount } from "./shares";
 import type { TotaledTape } from "./totaledTape";
 import {
   type Amount,

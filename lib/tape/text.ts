@@ -26,6 +26,11 @@ export function normalizeLabel(text: string): string {
   return text.replace(/[\u0000-\u001f\u007f\u0085\u2028\u2029]+/g, " ").trim();
 }
 
+/** Returns the stored form of `text`, cut to `maxLength` code points. */
+export function limitLabel(text: string, maxLength: number): string {
+  return truncateCodePoints(normalizeLabel(text), maxLength).trimEnd();
+}
+
 /**
  * Removes differences of case, character width, spacing and Latin accents. The database stores
  * this form in its search columns, so a change here requires a migration.

@@ -1,4 +1,5 @@
 export const SCREEN_MARGIN = 16;
+export const SHEET_PADDING = 20;
 export const KEY_GAP = 6;
 /** With the gap, a key of this height is a 44 pt touch target. */
 export const SMALL_KEY_HEIGHT = 38;
@@ -10,7 +11,7 @@ const MAX_CALCULATOR_WIDTH = 1120;
 const MAX_KEYPAD_WIDTH = 400;
 /** Below this height the scientific keys are one paged row. */
 const PAGED_KEYS_HEIGHT = 740;
-/** Below this height the top bar and the tab bar are one line each. */
+/** Below this height the top bar is one line and the tab bar is lower. */
 const COMPACT_HEIGHT = 600;
 
 export interface ScreenLayout {
@@ -21,6 +22,8 @@ export interface ScreenLayout {
   hasTopBarAboveKeypad: boolean;
   listWidth: number;
   sheetWidth: number;
+  /** The width inside a sheet's padding. */
+  sheetContentWidth: number;
   tapeWidth: number;
   keypadWidth: number;
   /** The height of a basic key in each keypad mode. Keys shrink where the screen has less room. */
@@ -38,6 +41,7 @@ function getKeyHeights(height: number, isSideBySide: boolean): ScreenLayout["key
 /** `width` excludes the horizontal safe-area insets. `height` is the window's. */
 export function getScreenLayout(width: number, height: number): ScreenLayout {
   const isSideBySide = width > height || width >= TABLET_WIDTH;
+  const sheetWidth = Math.min(width, MAX_SHEET_WIDTH);
   const innerWidth = Math.min(width, MAX_CALCULATOR_WIDTH) - 2 * SCREEN_MARGIN;
   const keypadWidth = isSideBySide
     ? Math.min(MAX_KEYPAD_WIDTH, Math.round(innerWidth * 0.46))
@@ -48,7 +52,8 @@ export function getScreenLayout(width: number, height: number): ScreenLayout {
     hasPagedScientificKeys: height < PAGED_KEYS_HEIGHT,
     hasTopBarAboveKeypad: isSideBySide && height >= PAGED_KEYS_HEIGHT,
     listWidth: Math.min(width, MAX_LIST_WIDTH) - 2 * SCREEN_MARGIN,
-    sheetWidth: Math.min(width, MAX_SHEET_WIDTH),
+    sheetWidth,
+    sheetContentWidth: sheetWidth - 2 * SHEET_PADDING,
     tapeWidth: isSideBySide ? innerWidth - keypadWidth - SCREEN_MARGIN : innerWidth,
     keypadWidth,
     keyHeights: getKeyHeights(height, isSideBySide),

@@ -12,7 +12,7 @@ export type PastedRowErrorCode =
   | "invalidDate"
   | "tapeFull";
 
-export type SkipReason = "header" | "title" | "total";
+export type SkipReason = "header" | "title" | "total" | "payment";
 
 interface RowSource {
   /** The 1-based line of the pasted text on which the row starts. */

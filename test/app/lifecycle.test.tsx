@@ -74,6 +74,26 @@ describe("Save", () => {
     await act(async () => unblock());
     expect(getRowLabels()).toEqual([]);
   });
+
+  test("a key pressed while the switch is written reaches the input", async () => {
+    const store = await renderApp({ lines: ["5"] });
+    const unblock = blockStoreMethod(store, "applyChange");
+    await pressButton("New session");
+    await pressKeys("1");
+    await act(async () => unblock());
+    await pressKeys("2=");
+    expect(getRowLabels()).toEqual(["12"]);
+  });
+
+  test("View lists the archived session despite an earlier search", async () => {
+    await renderApp({ lines: ["5"], savedTapes: [QUOTES] });
+    await openTab("Archive");
+    await fireEvent.changeText(screen.getByRole("searchbox"), "quotes");
+    await openTab("Calculator");
+    await pressButton("New session");
+    await pressButton("View");
+    expect(getSessionTitles()).toContain("Groceries");
+  });
 });
 
 describe("Continue", () => {

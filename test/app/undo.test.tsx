@@ -18,6 +18,7 @@ import {
   getRowLabels,
   getSnackbarButton,
   getTotal,
+  queryModal,
 } from "@/test/support/screenQueries";
 
 const SEED = { lines: ["5", { result: "7", excluded: true }] };
@@ -120,6 +121,30 @@ describe("after a reused result", () => {
     expect(screen.getByRole("alert")).toHaveTextContent("Line 1 is now counted twice");
     await pressButton("Exclude");
     expect(getTotal()).toBe("10");
+  });
+
+  test("the offer outlasts a note that the note key adds", async () => {
+    await renderApp({ lines: ["5"] });
+    await fireEvent.press(getRow(1));
+    await pressKeys("×2{note}");
+    await fireEvent(queryModal(), "show");
+    await advanceTime(20_000);
+    await typeText("Note", "doubled");
+    await pressButton("Save");
+    await pressButton("Exclude");
+    expect(getTotal()).toBe("10");
+  });
+
+  test("excluding several sources is one undo step", async () => {
+    await renderApp({ lines: ["5", "100", "7"] });
+    await fireEvent.press(getRow(1));
+    await pressKeys("+");
+    await fireEvent.press(getRow(3));
+    await pressKeys("=");
+    await pressButton("Exclude");
+    expect(getTotal()).toBe("112");
+    await tapKey("Undo");
+    expect(getTotal()).toBe("124");
   });
 
   test("an excluded source causes no offer", async () => {

@@ -173,6 +173,7 @@ export const ar: Translations = {
     header: "صف العناوين، لن يُضاف",
     titleLine: "عنوان، لن يُضاف",
     totalLine: "إجمالي، لن يُحتسب مرتين",
+    paymentLine: "دفعة أو باقي المبلغ، لن يُضاف",
   },
   form: {
     characterCount: "عدد الأحرف: {{length}} من {{maxLength}}",

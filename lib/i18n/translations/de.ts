@@ -145,6 +145,7 @@ export const de: Translations = {
     header: "Kopfzeile, wird nicht hinzugefügt",
     titleLine: "Titel, wird nicht hinzugefügt",
     totalLine: "Summe, wird nicht doppelt gezählt",
+    paymentLine: "Zahlung oder Rückgeld, wird nicht hinzugefügt",
   },
   form: {
     characterCount: "{{length}} von {{maxLength}} Zeichen",

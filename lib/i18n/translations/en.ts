@@ -141,6 +141,7 @@ export const en = {
     header: "Header row, not added",
     titleLine: "Title, not added",
     totalLine: "A total, not counted twice",
+    paymentLine: "Payment or change, not added",
   },
   form: {
     characterCount: "{{length}} of {{maxLength}} characters",

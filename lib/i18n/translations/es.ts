@@ -159,6 +159,7 @@ export const es: Translations = {
     header: "Encabezado, no se añade",
     titleLine: "Título, no se añade",
     totalLine: "Total, no se cuenta dos veces",
+    paymentLine: "Pago o cambio, no se añade",
   },
   form: {
     characterCount: "{{length}} de {{maxLength}} caracteres",

@@ -160,6 +160,7 @@ export const fr: Translations = {
     header: "Ligne d’en-tête, non ajoutée",
     titleLine: "Titre, non ajouté",
     totalLine: "Total, non compté deux fois",
+    paymentLine: "Paiement ou monnaie rendue, non ajouté",
   },
   form: {
     characterCount: "Caractères\u00a0: {{length}} sur {{maxLength}}",

@@ -141,6 +141,7 @@ export const hi: Translations = {
     header: "हेडर है, नहीं जुड़ेगा",
     titleLine: "शीर्षक है, नहीं जुड़ेगा",
     totalLine: "कुल योग है, दोबारा नहीं गिना जाएगा",
+    paymentLine: "भुगतान या वापस मिले पैसे हैं, नहीं जुड़ेंगे",
   },
   form: {
     characterCount: "{{maxLength}} में से {{length}} वर्ण",

@@ -159,6 +159,7 @@ export const it: Translations = {
     header: "Intestazione, non aggiunta",
     titleLine: "Titolo, non aggiunto",
     totalLine: "Totale, non contato due volte",
+    paymentLine: "Pagamento o resto, non aggiunto",
   },
   form: {
     characterCount: "{{length}} di {{maxLength}} caratteri",

@@ -140,6 +140,7 @@ export const ja: Translations = {
     header: "見出し行のため追加しません",
     titleLine: "タイトルのため追加しません",
     totalLine: "合計行のため二重に集計しません",
+    paymentLine: "支払いやお釣りのため追加しません",
   },
   form: {
     characterCount: "{{maxLength}}文字中{{length}}文字",

@@ -139,6 +139,7 @@ export const ko: Translations = {
     header: "머리글 행, 추가 안 함",
     titleLine: "제목, 추가 안 함",
     totalLine: "합계, 중복 합산 안 함",
+    paymentLine: "결제 또는 거스름돈, 추가 안 함",
   },
   form: {
     characterCount: "{{maxLength}}자 중 {{length}}자",

@@ -148,6 +148,7 @@ export const nl: Translations = {
     header: "Koprij, niet toegevoegd",
     titleLine: "Titel, niet toegevoegd",
     totalLine: "Totaal, niet dubbel geteld",
+    paymentLine: "Betaling of wisselgeld, niet toegevoegd",
   },
   form: {
     characterCount: "{{length}} van {{maxLength}} tekens",

@@ -164,6 +164,7 @@ export const pl: Translations = {
     header: "Nagłówek, nie zostanie dodany",
     titleLine: "Tytuł, nie zostanie dodany",
     totalLine: "Suma, nie jest liczona podwójnie",
+    paymentLine: "Płatność lub reszta, nie zostanie dodana",
   },
   form: {
     characterCount: "{{length}} z {{maxLength}} znaków",

@@ -159,6 +159,7 @@ export const ptBR: Translations = {
     header: "Cabeçalho, não adicionado",
     titleLine: "Título, não adicionado",
     totalLine: "Total, não contado duas vezes",
+    paymentLine: "Pagamento ou troco, não adicionado",
   },
   form: {
     characterCount: "{{length}} de {{maxLength}} caracteres",

@@ -164,6 +164,7 @@ export const ru: Translations = {
     header: "Шапка таблицы, не добавляется",
     titleLine: "Название, не добавляется",
     totalLine: "Итог, повторно не учитывается",
+    paymentLine: "Оплата или сдача, не добавляется",
   },
   form: {
     characterCount: "Символов: {{length}} из {{maxLength}}",

@@ -145,6 +145,7 @@ export const tr: Translations = {
     header: "Sütun başlıkları, eklenmez",
     titleLine: "Başlık, eklenmez",
     totalLine: "Toplam satırı, iki kez sayılmaz",
+    paymentLine: "Ödeme veya para üstü, eklenmez",
   },
   form: {
     characterCount: "{{maxLength}} karakterden {{length}} tanesi",

@@ -138,6 +138,7 @@ export const zhHans: Translations = {
     header: "表头，不添加",
     titleLine: "标题，不添加",
     totalLine: "合计行，不重复计入",
+    paymentLine: "付款或找零，不添加",
   },
   form: {
     characterCount: "已输入 {{length}} 个字符，最多 {{maxLength}} 个",

@@ -138,6 +138,7 @@ export const zhHant: Translations = {
     header: "欄位名稱，不會加入",
     titleLine: "標題，不會加入",
     totalLine: "總計，不會重複計入",
+    paymentLine: "付款或找零，不會加入",
   },
   form: {
     characterCount: "已輸入 {{length}} 個字元，上限 {{maxLength}} 個",

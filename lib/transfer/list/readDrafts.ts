@@ -18,6 +18,8 @@ const DIGIT_PATTERN = /\p{Nd}/u;
 /** A horizontal rule, or the fence around a Markdown code block. */
 const RULE_PATTERN = /^(?:[-=_*~─━═—–|:+\s]{3,}|```[a-z]*)$/;
 const SECTION_HEADING_PATTERN = /^#+ |[:：]$/;
+/** A line that ends like "gum 50c" or "car 15k" is an item with an unreadable amount. */
+const SUFFIXED_AMOUNT_PATTERN = /\d[a-z¢]\s*$/i;
 const MAX_TITLE_ROW_COUNT = 5;
 /** A title such as "Trip 2027" names a year at most this far from the current one. */
 const MAX_TITLE_YEAR_DISTANCE = 5;
@@ -64,7 +66,7 @@ function hasNoAmount({ amount }: EntryDraft): boolean {
 
 /** Whether the first line of a list is its title: it has no amount, or numbers a year, week or day. */
 function isTitle(draft: EntryDraft, record: SourceRecord, now: string): boolean {
-  if (hasNoAmount(draft)) return true;
+  if (hasNoAmount(draft)) return !SUFFIXED_AMOUNT_PATTERN.test(record.text);
   if (!draft.amount.ok || draft.note === "" || countFilledCells(record) > 1) return false;
   const numberText = joinLexemes(draft.amount.calculation);
   const yearDistance = Math.abs(Number(numberText) - new Date(now).getFullYear());

@@ -8,7 +8,7 @@ import type { PastedListOptions, PastedRow, RowOutcome } from "@/lib/transfer/ty
 import { type Calculation, evaluateAmount, evaluateTableRow } from "./evaluateDraft";
 import { type DateOrder, parseDate } from "./parseDate";
 import type { DraftRow, EntryDraft, RowFailure, TableDraft } from "./types";
-import { findTotalLabel } from "./vocabulary";
+import { findTotalLabel, isPaymentLabel } from "./vocabulary";
 
 export interface ResolveOptions extends PastedListOptions {
   convention: NumberConvention;
@@ -55,11 +55,27 @@ function createItem(
   };
 }
 
+/**
+ * Whether a last row without a note is laid out as a sum: after "=", or below a rule or a labeled
+ * row. In a plain column such as 1, 2, 3 it is an item.
+ */
+function isLastRowSetApart(draftRows: readonly DraftRow[]): boolean {
+  const previousDraft = draftRows.at(-2)?.draft;
+  if (draftRows.at(-1)?.record.text.trim().startsWith("=")) return true;
+  return previousDraft?.kind === "skipped" || Boolean(previousDraft?.note);
+}
+
 /** Evaluates the drafts in order, skipping totals and refusing the items that exceed `capacity`. */
 export function resolveRows(draftRows: readonly DraftRow[], options: ResolveOptions): PastedRow[] {
   let itemCount = 0;
   let runningSum = ZERO;
   let sumAtLastTotal = ZERO;
+  let isBelowTotal = false;
+
+  function statesSum(calculation: Calculation | RowFailure): boolean {
+    const sums = [runningSum, runningSum.minus(sumAtLastTotal)];
+    return calculation.ok && sums.some((sum) => sum.toDecimalPlaces(2).equals(calculation.result));
+  }
 
   /** "Colgate Total 3.99" is an item, so a longer label must also be last or state the sum. */
   function isTotal(
@@ -68,10 +84,11 @@ export function resolveRows(draftRows: readonly DraftRow[], options: ResolveOpti
     isLastRow: boolean,
   ): boolean {
     const labelPosition = findTotalLabel(note);
+    if (note === "" && isLastRow && itemCount > 1)
+      return isLastRowSetApart(draftRows) && statesSum(calculation);
     if (labelPosition === null) return false;
     if (labelPosition === "whole" || (labelPosition === "start" && isLastRow)) return true;
-    const sums = [runningSum, runningSum.minus(sumAtLastTotal)];
-    return calculation.ok && sums.some((sum) => sum.toDecimalPlaces(2).equals(calculation.result));
+    return statesSum(calculation);
   }
 
   function resolveRow({ record, draft }: DraftRow, isLastRow: boolean): RowOutcome {
@@ -79,7 +96,11 @@ export function resolveRows(draftRows: readonly DraftRow[], options: ResolveOpti
     const calculation = evaluateDraft(draft, options);
     if (draft.kind === "entry" && !draft.isOwnItem && isTotal(draft.note, calculation, isLastRow)) {
       sumAtLastTotal = runningSum;
+      isBelowTotal = true;
       return { kind: "skipped", reason: "total" };
+    }
+    if (isBelowTotal && draft.kind === "entry" && !draft.isOwnItem && isPaymentLabel(draft.note)) {
+      return { kind: "skipped", reason: "payment" };
     }
     const outcome = createItem(draft, calculation, options);
     if (outcome.kind !== "item") return outcome;

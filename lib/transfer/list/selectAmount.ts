@@ -64,6 +64,15 @@ function hasAmbiguousSpace(
   );
 }
 
+/** "1100-1300" and "555-1234" are a range or a code more often than a negative difference. */
+function isRange({ lexemes }: Candidate): boolean {
+  const [low, dash, high, ...rest] = lexemes.filter(({ type }) => type !== "currency");
+  if (low?.type !== "number" || !isMinus(dash) || high?.type !== "number" || rest.length > 0)
+    return false;
+  const readDigits = ({ text }: Lexeme): number => Number(text.replace(/\D/g, ""));
+  return isPrice([low]) === isPrice([high]) && readDigits(low) < readDigits(high);
+}
+
 /** Whether `result` follows `calculation` as in "2 x 1.89 = 3.78" or "2 x 1.89  3.78". */
 function isStatedResult(
   lexemes: readonly Lexeme[],
@@ -133,7 +142,7 @@ export function selectAmount(
   }
 
   const chosen = hasDetachedQuantity ? undefined : chooseCandidate(lexemes, candidates);
-  if (!chosen || hasAmbiguousSpace(lexemes, chosen, numberLocale)) {
+  if (!chosen || isRange(chosen) || hasAmbiguousSpace(lexemes, chosen, numberLocale)) {
     return { amount: createFailure("severalAmounts", joinLexemes(lexemes.slice(first.start))) };
   }
   // A trailing minus stays with its number, so that "1.00-" is refused and not read as positive.

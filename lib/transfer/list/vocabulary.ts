@@ -95,6 +95,21 @@ const PERIOD_WORDS = createVocabulary(
   неделя, день, hafta, gün, सप्ताह, दिन, الأسبوع, اليوم`,
 );
 
+/** Words that begin the lines below a till receipt's total. */
+const PAYMENT_WORDS = createVocabulary(
+  `cash, change, tendered, tender, paid, payment, card, credit, debit, visa, mastercard, maestro,
+  amex, bar, geg, gegeben, rückgeld, zurück, ec, girocard, kartenzahlung, espèces, cb, carte, rendu,
+  efectivo, tarjeta, entregado, cambio, contanti, pagamento, resto, dinheiro, cartão, troco, contant,
+  pin, wisselgeld, gotówka, karta, reszta, наличные, наличными, безналичными, картой, получено, сдача,
+  nakit, kredi, para üstü, 現金, お預り, お預かり, お釣り, お釣, おつり, クレジット, 현금, 카드, 받은금액, 거스름돈,
+  现金, 实收, 實收, 找零, नकद, भुगतान, نقدا, نقدي, المدفوع, الباقي`,
+);
+
+export function isPaymentLabel(note: string): boolean {
+  const label = foldLabel(note);
+  return PAYMENT_WORDS.has(label) || PAYMENT_WORDS.has(label.split(" ")[0] ?? "");
+}
+
 export function isPeriodWord(word: string): boolean {
   return PERIOD_WORDS.has(foldLabel(word));
 }

@@ -1,12 +1,11 @@
 import { clearTape } from "@/lib/state/itemActions";
 import {
   continueSession,
-  deleteSession,
   duplicateSession,
-  renameSession,
   saveSession,
   startNewSession,
 } from "@/lib/state/lifecycle";
+import { deleteSession, renameSession } from "@/lib/state/savedSessionActions";
 import { buildItem } from "@/test/support/buildRecords";
 import { listFaults } from "@/test/support/FaultInjectingDriver";
 import { dumpTables, findViolatedInvariants, selectRows } from "@/test/support/inspectDatabase";

@@ -1,4 +1,5 @@
-import { continueSession, deleteSession, renameSession } from "@/lib/state/lifecycle";
+import { continueSession } from "@/lib/state/lifecycle";
+import { deleteSession, renameSession } from "@/lib/state/savedSessionActions";
 import { seedFileApp } from "@/test/support/seedFileApp";
 import { setUpDatabasePaths } from "@/test/support/temporaryDatabase";
 

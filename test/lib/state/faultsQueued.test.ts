@@ -8,7 +8,7 @@ import {
   setItemNote,
 } from "@/lib/state/itemActions";
 import { startEdit } from "@/lib/state/itemEdit";
-import { deleteSession } from "@/lib/state/lifecycle";
+import { deleteSession } from "@/lib/state/savedSessionActions";
 import { renameActiveSession, setBudget, setRoundsToCents } from "@/lib/state/sessionActions";
 import { updateSettings } from "@/lib/state/settingsActions";
 import { submitInput } from "@/lib/state/submitInput";

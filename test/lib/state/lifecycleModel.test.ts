@@ -3,12 +3,11 @@ import * as fc from "fast-check";
 import { clearTape, deleteItem } from "@/lib/state/itemActions";
 import {
   continueSession,
-  deleteSession,
   duplicateSession,
-  renameSession,
   saveSession,
   startNewSession,
 } from "@/lib/state/lifecycle";
+import { deleteSession, renameSession } from "@/lib/state/savedSessionActions";
 import { DEFAULT_TITLE } from "@/lib/tape/types";
 import { buildArchiveQuery, buildItem } from "@/test/support/buildRecords";
 import { findViolatedInvariants, selectRows } from "@/test/support/inspectDatabase";

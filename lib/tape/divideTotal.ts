@@ -1,11 +1,12 @@
+import { RESULT_DIGITS } from "@/lib/calculator/math/value";
+
 import { type Amount, ExactDecimal, serializeDecimal } from "./totals";
 
-const RESULT_DIGITS = 28;
 const QuotientDecimal = ExactDecimal.clone({ precision: RESULT_DIGITS });
 
 export interface Split {
   share: Amount;
-  /** The cents that equal shares leave over, or null if there are none. */
+  /** What equal shares leave over, or null if there are none. */
   remainder: Amount | null;
 }
 
@@ -21,28 +22,19 @@ export function shortenQuotient(quotient: Amount, dividend: Amount): Amount {
   return { value: serializeDecimal(value.toDecimalPlaces(2)), minFractionDigits: 2 };
 }
 
-/** Splits `total` equally. A total in whole cents is split into whole cents. */
+/** Splits `total` equally. A price, or any total of 1 or more, is split into whole cents. */
 export function splitTotal(total: Amount, shareCount: number): Split {
   const value = new ExactDecimal(total.value);
-  if (total.minFractionDigits < 2 || value.decimalPlaces() > 2) {
+  if (total.minFractionDigits < 2 && value.abs().lessThan(1)) {
     return { share: divideAmount(total, shareCount), remainder: null };
   }
   const share = value.times(100).dividedToIntegerBy(shareCount).dividedBy(100);
   const remainder = value.minus(share.times(shareCount));
+  const minFractionDigits = share.isInteger() ? total.minFractionDigits : 2;
   return {
-    share: { ...total, value: serializeDecimal(share) },
-    remainder: remainder.isZero() ? null : { ...total, value: serializeDecimal(remainder) },
+    share: { value: serializeDecimal(share), minFractionDigits },
+    remainder: remainder.isZero()
+      ? null
+      : { value: serializeDecimal(remainder), minFractionDigits },
   };
-}
-
-/** Returns the canonical expression for `percentage` percent of `total`, negated if `sign` is -1. */
-export function createPercentageExpression(
-  total: Amount,
-  percentage: string,
-  sign: 1 | -1,
-): string {
-  const base = new ExactDecimal(total.value).times(sign).toSignificantDigits(RESULT_DIGITS);
-  const needsPadding = base.decimalPlaces() < total.minFractionDigits && base.abs().lessThan(1e15);
-  const literal = needsPadding ? base.toFixed(total.minFractionDigits) : serializeDecimal(base);
-  return `${literal}*${percentage}%`;
 }
