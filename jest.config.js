@@ -41,7 +41,7 @@ module.exports = {
       transform: {
         "\\.[jt]s$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],
       },
-      transformIgnorePatterns: ["/node_modules/(?!(fast-check|pure-rand|make-plural)/)"],
+      transformIgnorePatterns: ["/node_modules/(?!make-plural/)"],
     },
     createScreenProject("ios"),
     createScreenProject("android"),

@@ -26,15 +26,12 @@ function reportComparisons(title: string, comparisons: readonly Comparison[]): v
   }
 }
 
-async function runDifferentialTest(seed: number): Promise<void> {
+function runDifferentialTest(seed: number): void {
   reportComparisons(
     "Exact expressions",
-    await compareExactExpressions({ count: EXACT_EXPRESSION_COUNT, seed }),
+    compareExactExpressions({ count: EXACT_EXPRESSION_COUNT, seed }),
   );
-  reportComparisons(
-    "Function calls",
-    await compareFunctionCalls({ count: FUNCTION_CALL_COUNT, seed }),
-  );
+  reportComparisons("Function calls", compareFunctionCalls({ count: FUNCTION_CALL_COUNT, seed }));
 }
 
-void runDifferentialTest(Number(process.argv[2] ?? 1));
+runDifferentialTest(Number(process.argv[2] ?? 1));

@@ -19,9 +19,9 @@ function selectSlowest(timedInputs: TimedInput[], count: number): TimedInput[] {
   return timedInputs.sort((left, right) => right.duration - left.duration).slice(0, count);
 }
 
-async function runFuzzer(seed: number): Promise<void> {
+function runFuzzer(seed: number): void {
   const timedInputs: TimedInput[] = [];
-  await fc.assert(
+  fc.assert(
     fc.property(fuzzInput, (input) => {
       timedInputs.push({ input, duration: measureDuration(() => assertStableResult(input)) });
     }),
@@ -39,4 +39,4 @@ async function runFuzzer(seed: number): Promise<void> {
   }
 }
 
-void runFuzzer(Number(process.argv[2] ?? 1));
+runFuzzer(Number(process.argv[2] ?? 1));

@@ -17,9 +17,9 @@ const SLOW_MILLISECONDS = 4;
 const BLOW_UP_MILLISECONDS = 250;
 const REPORTED_COUNT = 5;
 
-async function runFuzzer(seed: number): Promise<void> {
+function runFuzzer(seed: number): void {
   const slowInputs: { input: PasteFuzzInput; duration: number }[] = [];
-  await fc.assert(
+  fc.assert(
     fc.property(pasteFuzzInput, (input) => {
       const parseInput = (): void => assertSafeParsing(input);
       if (measureDuration(parseInput) < SLOW_MILLISECONDS) return;
@@ -40,4 +40,4 @@ async function runFuzzer(seed: number): Promise<void> {
   }
 }
 
-void runFuzzer(Number(process.argv[2] ?? 1));
+runFuzzer(Number(process.argv[2] ?? 1));

@@ -33,7 +33,10 @@ async function tapInput(characterCount) {
     const layout = { width: getText(segment).length * CHARACTER_WIDTH };
     await fireEvent(segment, "layout", { nativeEvent: { layout } });
   }
-  await fireEvent(input, "contentSizeChange", INPUT_WIDTH, 40);
+  const [scrollView] = screen.container.queryAll(
+    (element) => element.props.horizontal && element.props.onContentSizeChange,
+  );
+  await fireEvent(scrollView, "contentSizeChange", INPUT_WIDTH, 40);
   const locationX = INPUT_WIDTH - INPUT_PADDING - characterCount * CHARACTER_WIDTH;
   await fireEvent(input, "pressIn", { nativeEvent: { locationX } });
   await fireEvent.press(input);

@@ -27,11 +27,8 @@ interface SampleOptions {
 const FUNCTION_TOLERANCE = 1e-14;
 
 /** Compares expressions of exact operations with BigInt fractions, in every stored digit. */
-export async function compareExactExpressions({
-  count,
-  seed,
-}: SampleOptions): Promise<Comparison[]> {
-  const samples = await fc.sample(exactExpression, { numRuns: count, seed });
+export function compareExactExpressions({ count, seed }: SampleOptions): Comparison[] {
+  const samples = fc.sample(exactExpression, { numRuns: count, seed });
   return samples.map(({ expression, expected }) => {
     const actual = evaluateExpression(expression, "deg");
     return {
@@ -45,8 +42,8 @@ export async function compareExactExpressions({
 }
 
 /** Compares single function calls with 60-digit arithmetic, to 1e-14 relative. */
-export async function compareFunctionCalls({ count, seed }: SampleOptions): Promise<Comparison[]> {
-  const calls = await fc.sample(functionCall, { numRuns: count, seed });
+export function compareFunctionCalls({ count, seed }: SampleOptions): Comparison[] {
+  const calls = fc.sample(functionCall, { numRuns: count, seed });
   return calls.map(compareFunctionCall);
 }
 

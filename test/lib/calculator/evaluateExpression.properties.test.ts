@@ -17,28 +17,28 @@ function getUnexplained(comparisons) {
   return comparisons.filter(({ verdict }) => verdict === "unexplained");
 }
 
-test("exact operations agree with BigInt fractions in every stored digit", async () => {
-  const comparisons = await compareExactExpressions({ count: 2000, seed: SEED });
+test("exact operations agree with BigInt fractions in every stored digit", () => {
+  const comparisons = compareExactExpressions({ count: 2000, seed: SEED });
 
   expect(comparisons).toHaveLength(2000);
   expect(getUnexplained(comparisons)).toEqual([]);
 });
 
-test("function calls agree with 60-digit arithmetic to 1e-14", async () => {
-  const comparisons = await compareFunctionCalls({ count: 500, seed: SEED });
+test("function calls agree with 60-digit arithmetic to 1e-14", () => {
+  const comparisons = compareFunctionCalls({ count: 500, seed: SEED });
 
   expect(comparisons).toHaveLength(500);
   expect(getUnexplained(comparisons)).toEqual([]);
 });
 
-test("fuzzed input gives an error code or a result that evaluates to itself", async () => {
-  await assertProperty(fc.property(fuzzInput, assertStableResult), 3000);
+test("fuzzed input gives an error code or a result that evaluates to itself", () => {
+  assertProperty(fc.property(fuzzInput, assertStableResult), 3000);
 });
 
-test("an exact expression minus itself is 0", async () => {
+test("an exact expression minus itself is 0", () => {
   const validExpression = exactExpression.filter(({ expected }) => expected.ok);
 
-  await assertProperty(
+  assertProperty(
     fc.property(validExpression, ({ expression }) => {
       const result = evaluateExpression(`${expression}-(${expression})`, "deg");
 
@@ -47,8 +47,8 @@ test("an exact expression minus itself is 0", async () => {
   );
 });
 
-test("the square of a square root cancels its radicand", async () => {
-  await assertProperty(
+test("the square of a square root cancels its radicand", () => {
+  assertProperty(
     fc.property(fc.nat(1e9), (radicand) => {
       const result = evaluateExpression(`sqrt(${radicand})^2-${radicand}`, "deg");
 
@@ -57,8 +57,8 @@ test("the square of a square root cancels its radicand", async () => {
   );
 });
 
-test("a root of a perfect power is its base", async () => {
-  await assertProperty(
+test("a root of a perfect power is its base", () => {
+  assertProperty(
     fc.property(fc.nat(9999), fc.integer({ min: 2, max: 30 }), (base, index) => {
       const result = evaluateExpression(`${index}root(${base}^${index})`, "deg");
 
@@ -67,8 +67,8 @@ test("a root of a perfect power is its base", async () => {
   );
 });
 
-test("the squares of a sine and a cosine sum to 1", async () => {
-  await assertProperty(
+test("the squares of a sine and a cosine sum to 1", () => {
+  assertProperty(
     fc.property(fc.nat(1e6), fc.constantFrom("deg", "rad"), (angle, angleUnit) => {
       const result = evaluateExpression(`sin(${angle})^2+cos(${angle})^2`, angleUnit);
 

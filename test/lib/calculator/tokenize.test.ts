@@ -31,8 +31,8 @@ test("an unknown character is an invalid token", () => {
   expect(tokenize("$")).toEqual([{ type: "invalid", text: "$" }]);
 });
 
-test("the token texts concatenate to the expression", async () => {
-  await fc.assert(
+test("the token texts concatenate to the expression", () => {
+  fc.assert(
     fc.property(fuzzInput, ({ expression }) => {
       expect(getTexts(expression).join("")).toBe(expression);
     }),

@@ -54,10 +54,10 @@ describe("formatPlainResult", () => {
     expect(formatPlainResult("2.5E-10", createOptions())).toBe("2.5E-10");
   });
 
-  test("agrees with decimal.js at every magnitude and precision", async () => {
+  test("agrees with decimal.js at every magnitude and precision", () => {
     const digits = fc.stringMatching(/^-?[1-9]\.[04599]{1,27}$/);
     const precisions = fc.oneof(fc.constant("auto"), fc.integer({ min: 2, max: 12 }));
-    await fc.assert(
+    fc.assert(
       fc.property(
         digits,
         fc.integer({ min: -20, max: 25 }),

@@ -123,9 +123,9 @@ test("refuses text above 1,000,000 characters", () => {
 test.each([
   ["displayed", formatResult],
   ["copied", formatPlainResult],
-])("a %s number pastes back as the value shown", async (_, format) => {
+])("a %s number pastes back as the value shown", (_, format) => {
   const precisionArbitrary = fc.oneof(fc.constant("auto"), fc.integer({ min: 2, max: 12 }));
-  await fc.assert(
+  fc.assert(
     fc.property(
       valueArbitrary,
       numberLocaleArbitrary,
@@ -148,8 +148,8 @@ test.each([
   );
 });
 
-test("a displayed expression pastes back with its value", async () => {
-  await fc.assert(
+test("a displayed expression pastes back with its value", () => {
+  fc.assert(
     fc.property(expressionArbitrary, numberLocaleArbitrary, (expression, numberLocale) => {
       const pasted = evaluatePasted(formatExpression(expression, numberLocale), numberLocale);
       expect(pasted).toEqual(evaluateExpression(expression, "deg"));

@@ -110,8 +110,8 @@ describe("incremental totals", () => {
     return { items, totals: describeTotals(totals), days };
   }
 
-  test("equal recomputed totals after any splices", async () => {
-    await fc.assert(
+  test("equal recomputed totals after any splices", () => {
+    fc.assert(
       fc.property(fc.array(change), fc.boolean(), (changes, roundsToCents) => {
         let tape = buildTape([], { roundsToCents });
         for (const next of changes) {
@@ -123,8 +123,8 @@ describe("incremental totals", () => {
     );
   });
 
-  test("are restored by the inverse splice", async () => {
-    await fc.assert(
+  test("are restored by the inverse splice", () => {
+    fc.assert(
       fc.property(fc.array(item), change, (items, next) => {
         const tape = createTotaledTape({ ...buildTape([]), items });
         const splice = createSplice(tape, next);

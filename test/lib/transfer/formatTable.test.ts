@@ -101,26 +101,24 @@ test.each(["1/2", "3-4", "-2*3", "10%", "(5)", "2E3", "12"])(
   },
 );
 
-test("pasting the table reproduces every field, between any two locales", async () => {
-  await assertRoundTrip(lineArbitrary, (table) => table);
+test("pasting the table reproduces every field, between any two locales", () => {
+  assertRoundTrip(lineArbitrary, (table) => table);
 });
 
 describe("after a spreadsheet", () => {
   // Once the guard is consumed, such a note cannot be told from a guarded or quoted cell.
   const unambiguousLine = lineArbitrary.filter(({ note }) => !/^['"]/.test(note ?? ""));
 
-  test("copied cells reproduce every field", async () => {
-    await assertRoundTrip(unambiguousLine, (table) =>
+  test("copied cells reproduce every field", () => {
+    assertRoundTrip(unambiguousLine, (table) =>
       simulateSpreadsheet(table)
         .map((cells) => `${cells.join("\t")}\r\n`)
         .join(""),
     );
   });
 
-  test.each([",", ";"])("a file delimited by %j reproduces every field", async (delimiter) => {
-    await assertRoundTrip(unambiguousLine, (table) =>
-      unparse(simulateSpreadsheet(table), { delimiter }),
-    );
+  test.each([",", ";"])("a file delimited by %j reproduces every field", (delimiter) => {
+    assertRoundTrip(unambiguousLine, (table) => unparse(simulateSpreadsheet(table), { delimiter }));
   });
 
   test("a note keeps its own apostrophe when the guard was consumed", () => {

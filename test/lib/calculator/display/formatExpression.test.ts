@@ -43,9 +43,9 @@ test("uses the locale's separators", () => {
   expect(formatExpression("1234.50*2", getNumberLocale("de", "auto"))).toBe("1.234,50 × 2");
 });
 
-test("draws something for any non-empty string", async () => {
+test("draws something for any non-empty string", () => {
   const fragments = fc.constantFrom(..."019.E+-*^!%()e?😀", "root(", "sin(", "E999999999999");
-  await fc.assert(
+  fc.assert(
     fc.property(fc.string({ unit: fragments, minLength: 1 }), (expression) => {
       expect(formatExpression(expression, ENGLISH)).not.toBe("");
     }),

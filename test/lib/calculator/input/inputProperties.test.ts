@@ -73,16 +73,16 @@ function readDrawnText(text) {
     .replaceAll(" ", "");
 }
 
-test("no action sequence exceeds the length limit", async () => {
-  await assertProperty(
+test("no action sequence exceeds the length limit", () => {
+  assertProperty(
     createInputs(400),
     (input) => expect(getInputExpression(input).length).toBeLessThanOrEqual(MAX_EXPRESSION_LENGTH),
     100,
   );
 });
 
-test("the cursor is always at the start or after a segment", async () => {
-  await assertProperty(
+test("the cursor is always at the start or after a segment", () => {
+  assertProperty(
     anyInputs,
     (input) => {
       const endIndexes = getInputSegments(input, ENGLISH_OPTIONS).map(({ endIndex }) => endIndex);
@@ -92,16 +92,16 @@ test("the cursor is always at the start or after a segment", async () => {
   );
 });
 
-test("serialization round-trips", async () => {
-  await assertProperty(
+test("serialization round-trips", () => {
+  assertProperty(
     anyInputs,
     (input) => expect(deserializeInput(serializeInput(input))).toEqual(input),
     200,
   );
 });
 
-test("⌫ from the end empties any input", async () => {
-  await assertProperty(
+test("⌫ from the end empties any input", () => {
+  assertProperty(
     createInputs(40),
     (input) => {
       const labels = Array(input.tokens.length * 2).fill("⌫");
@@ -112,8 +112,8 @@ test("⌫ from the end empties any input", async () => {
   );
 });
 
-test("the drawn text evaluates like the canonical expression", async () => {
-  await assertProperty(
+test("the drawn text evaluates like the canonical expression", () => {
+  assertProperty(
     createInputs(12),
     (input) => {
       const drawnResult = evaluateExpression(readDrawnText(drawInput(input)), "deg");
@@ -123,14 +123,14 @@ test("the drawn text evaluates like the canonical expression", async () => {
   );
 });
 
-test("a valid expression loads for editing unchanged", async () => {
-  await assertProperty(validInputs.map(getInputExpression), (expression) => {
+test("a valid expression loads for editing unchanged", () => {
+  assertProperty(validInputs.map(getInputExpression), (expression) => {
     expect(getInputExpression(createInput(expression))).toBe(expression);
   });
 });
 
-test("the tape row of a valid input pastes back with the same value", async () => {
-  await assertProperty(validInputs, (input) => {
+test("the tape row of a valid input pastes back with the same value", () => {
+  assertProperty(validInputs, (input) => {
     const rowText = formatExpression(getInputExpression(input), numberLocale);
     const pasted = parsePastedExpression(rowText, numberLocale);
     expect({
