@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -11,6 +11,10 @@ import type { TapeItem } from "@/lib/tape/types";
 import { ActiveTapeRow } from "./ActiveTapeRow";
 import { renderDayHeading } from "./renderDayHeading";
 
+/** In viewport heights. Every change renders the mounted cells, so few are mounted at rest. */
+const RESTING_WINDOW_SIZE = 3;
+const SCROLLING_WINDOW_SIZE = 9;
+
 /** The live tape. It is inverted, so the newest row is at offset 0 however long the tape is. */
 export function ActiveTapeList(): ReactElement {
   const app = useAppState();
@@ -22,6 +26,8 @@ export function ActiveTapeList(): ReactElement {
   const isScientific = useStore(app.settings, ({ keypadMode }) => keypadMode === "scientific");
   const listRef = useRef<FlatList<TapeItem>>(null);
   const newestItemId = items.at(-1)?.id;
+  // Scrolling widens the window until a new newest item brings the list back to rest.
+  const [newestItemIdAtScroll, setNewestItemIdAtScroll] = useState<string>();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -44,8 +50,11 @@ export function ActiveTapeList(): ReactElement {
       inverted
       data={items.slice().reverse()}
       keyExtractor={(item) => item.id}
-      initialNumToRender={12}
-      windowSize={5}
+      initialNumToRender={10}
+      windowSize={
+        newestItemIdAtScroll === newestItemId ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE
+      }
+      onScrollBeginDrag={() => setNewestItemIdAtScroll(newestItemId)}
       renderItem={({ item, index: invertedIndex }) => {
         const index = items.length - 1 - invertedIndex;
         return (
