@@ -4,25 +4,18 @@ import { refreshArchive } from "./archiveActions";
 import { discardActiveSession } from "./lifecycle";
 import { renameActiveSession, retitleSession } from "./sessionActions";
 import { showSnackbar } from "./snackbar";
-import type { WriteOutcome } from "./switchSession";
+import { type WriteOutcome, runLockedWrite } from "./switchSession";
 import type { AppState } from "./types";
 
 /** Writes a change to a session that is not active. It does not wait for the write queue. */
-async function writeDirectly(
+function writeDirectly(
   app: AppState,
   createChange: () => Promise<StoreChange> | StoreChange,
 ): Promise<WriteOutcome> {
-  if (app.tape.getState().isLocked) return "ignored";
-  app.tape.setState({ isLocked: true });
-  try {
+  return runLockedWrite(app, async () => {
     await app.store.applyChange(await createChange());
     return "done";
-  } catch {
-    showSnackbar(app, { type: "saveFailed" });
-    return "failed";
-  } finally {
-    app.tape.setState({ isLocked: false });
-  }
+  });
 }
 
 export async function renameSession(

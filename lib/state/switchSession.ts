@@ -46,19 +46,34 @@ async function writeSwitch(app: AppState, current: Tape, plan: SwitchPlan): Prom
   }
 }
 
+/** Runs one lifecycle step while the tape is locked, and reports its failure in a snackbar. */
+export async function runLockedWrite(
+  app: AppState,
+  write: () => Promise<WriteOutcome>,
+): Promise<WriteOutcome> {
+  if (app.tape.getState().isLocked) return "ignored";
+  app.tape.setState({ isLocked: true });
+  try {
+    return await write();
+  } catch {
+    showSnackbar(app, { type: "saveFailed" });
+    return "failed";
+  } finally {
+    app.tape.setState({ isLocked: false });
+  }
+}
+
 /**
  * Drains the write queue, then replaces the active session in one transaction. `createPlan`
  * returns null to cancel. After any failure the current tape stays open.
  */
-export async function switchSession(
+export function switchSession(
   app: AppState,
   createPlan: (current: Tape) => Promise<SwitchPlan | null> | SwitchPlan | null,
 ): Promise<WriteOutcome> {
-  const current = app.tape.getState();
-  if (current.isLocked) return "ignored";
-  app.tape.setState({ isLocked: true });
-  try {
+  return runLockedWrite(app, async () => {
     if (!(await app.writeQueue.flush())) throw new Error("The write queue has a failed entry");
+    const current = app.tape.getState();
     const plan = await createPlan(current);
     if (!plan) return "ignored";
     await writeSwitch(app, current, plan);
@@ -66,10 +81,5 @@ export async function switchSession(
     hideSnackbar(app);
     app.tape.setState({ ...createTotaledTape(plan.incoming), undoStack: [], redoStack: [] });
     return "done";
-  } catch {
-    showSnackbar(app, { type: "saveFailed" });
-    return "failed";
-  } finally {
-    app.tape.setState({ isLocked: false });
-  }
+  });
 }
