@@ -26,7 +26,7 @@ interface FormSheetProps {
   onSubmit(text: string): Promise<string | null> | string | null;
   /** Content above the field. */
   children?: ReactNode;
-  renderBelowField?(text: string, setText: (text: string) => void): ReactNode;
+  renderBelowField?(text: string): ReactNode;
 }
 
 /** A sheet with one text field. It asks before a dismissal discards typed text. */
@@ -61,17 +61,13 @@ export function FormSheet({
     if (isPresented) fieldRef.current?.focus();
   }, [isPresented]);
 
-  /** iOS's decimal pad has only the separator of the device's region, which may not be the app's. */
-  function handleTyping(nextText: string): void {
+  function changeText(nextText: string): void {
+    // iOS's decimal pad has only the separator of the device's region, which may not be the app's.
     const hasDeviceSeparator = Platform.OS === "ios" && inputProps?.keyboardType === "decimal-pad";
     const { decimalSeparator } = display.numberLocale;
-    changeText(
+    setText(
       hasDeviceSeparator ? localizeTypedSeparator(text, nextText, decimalSeparator) : nextText,
     );
-  }
-
-  function changeText(nextText: string): void {
-    setText(nextText);
     setSubmitError(null);
     setIsConfirmingDiscard(false);
   }
@@ -128,7 +124,7 @@ export function FormSheet({
             value={text}
             returnKeyType="done"
             submitBehavior="submit"
-            onChangeText={handleTyping}
+            onChangeText={changeText}
             onSubmitEditing={submitText}
             {...inputProps}
           />
@@ -140,7 +136,7 @@ export function FormSheet({
         )}
         {/* On a short screen the field comes first and the buttons scroll, to clear the keyboard. */}
         {isCompact && children}
-        {renderBelowField?.(text, changeText)}
+        {renderBelowField?.(text)}
         {isCompact && buttons}
       </View>
     </Sheet>

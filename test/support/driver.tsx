@@ -7,24 +7,11 @@ import { StoreSourceContext } from "@/lib/state/contexts";
 
 import { device } from "./device";
 import { createMemoryStoreSource } from "./MemoryStore";
+import { KEYS_BY_LABEL } from "./pressKeys";
 import { getButton, getRow, getScope, getSwitch, queryModal } from "./screenQueries";
 import { seedStore } from "./seedStore";
 
-const KEY_NAMES = {
-  ".": "decimalSeparator",
-  ",": "decimalSeparator",
-  "+": "plus",
-  "−": "minus",
-  "×": "multiply",
-  "÷": "divide",
-  "%": "percent",
-  "(": "openParenthesis",
-  ")": "closeParenthesis",
-  "±": "negate",
-  C: "clear",
-  "⌫": "backspace",
-  "=": "equals",
-};
+const KEY_NAMES = { ...KEYS_BY_LABEL, ",": "decimalSeparator", "=": "equals" };
 
 let currentSource;
 
